@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme';
+
+export type IconComponent = LucideIcon;
+
+interface IconProps {
+  icon: IconComponent;
+  color?: ColorName;
+  fill?: ColorName;
+  size?: number;
+}
+
+export function Icon({ icon: Glyph, color = 'text', fill, size = 20 }: IconProps) {
+  const { colors, textScale } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph
+        color={colors[color]}
+        fill={fill ? colors[fill] : 'none'}
+        size={size * textScale}
+        strokeWidth={2.2}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { FocusedFieldContext } from '@/hooks/useFocusedFieldScroll';
+import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/theme';
+
+import { Field, type FieldProps } from './Field';
+import { FIELD_PADDING, getFieldBoxStyle } from './fieldStyles';
+import { Text } from './Text';
+import { getTextStyle, MAX_FONT_SCALES } from './textStyles';
+
+const TEXT_VARIANTS = { text: 'body', figure: 'figure', hero: 'figureLarge' } as const;
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'children'>, Omit<FieldProps, 'children' | 'ref'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  suffix?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  variant?: keyof typeof TEXT_VARIANTS;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  preserveLabelCase,
+  isLabelHidden,
+  suffix,
+  leading,
+  trailing,
+  variant = 'text',
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const theme = useTheme();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const textVariant = TEXT_VARIANTS[variant];
+  // lineHeight is left out because it shifts the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getTextStyle(textVariant, theme.textScale);
+  const isInvalid = Boolean(error);
+
+  return (
+    <Field
+      ref={fieldRef}
+      label={label}
+      error={error}
+      hint={hint}
+      preserveLabelCase={preserveLabelCase}
+      isLabelHidden={isLabelHidden}
+    >
+      <View style={getFieldBoxStyle(theme, { isInvalid, isFocused })}>
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
+          placeholderTextColor={theme.colors.textSecondary}
+          cursorColor={theme.colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            setFocusedField(fieldRef.current);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            setFocusedField(null);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { fontFamily, fontSize, color: theme.colors.text },
+            variant === 'hero' && styles.hero,
+            inputProps.multiline && styles.multiline,
+            Boolean(leading) && styles.afterLeading,
+            Boolean(suffix || trailing) && styles.beforeTrailing,
+            style,
+          ]}
+        />
+        {suffix ? (
+          <Text
+            variant={variant === 'hero' ? 'body' : 'detail'}
+            color="textSecondary"
+            style={styles.suffix}
+          >
+            {suffix}
+          </Text>
+        ) : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingLeft: FIELD_PADDING,
+    paddingRight: FIELD_PADDING,
+    paddingVertical: spacing.sm,
+    // The box draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  hero: { minHeight: 72 },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 200,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+  afterLeading: { paddingLeft: spacing.xs },
+  beforeTrailing: { paddingRight: spacing.xs },
+  leading: { minWidth: 40, alignItems: 'center', paddingLeft: spacing.xs },
+  suffix: { paddingRight: spacing.md },
+  trailing: { paddingRight: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/hooks/useTheme';
+import { radii, spacing } from '@/theme';
+
+import { animations } from './animations';
+import { PressableSurface } from './PressableSurface';
+import { Text } from './Text';
+
+interface ToastProps {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** Called when the message is pressed, and before the action runs. */
+  onDismiss: () => void;
+}
+
+export function Toast({ message, action, onDismiss }: ToastProps) {
+  const { colors, targetSize } = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <Animated.View
+      style={[
+        styles.toast,
+        animations.fadeIn,
+        { top: insets.top + spacing.sm, backgroundColor: colors.toast },
+      ]}
+    >
+      <PressableSurface
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onDismiss()}
+        style={[styles.cell, styles.message, { minHeight: targetSize + spacing.sm }]}
+      >
+        <Text role="status" variant="detailStrong" color="paper">
+          {message}
+        </Text>
+      </PressableSurface>
+      {action && (
+        <PressableSurface
+          aria-label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.cell}
+        >
+          <Text variant="detailStrong" color="primary">
+            {action.label}
+          </Text>
+        </PressableSurface>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    zIndex: 10,
+    flexDirection: 'row',
+    borderRadius: radii.button,
+  },
+  cell: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  message: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
+import { NunitoSans_400Regular } from '@expo-google-fonts/nunito-sans/400Regular';
+import { NunitoSans_800ExtraBold } from '@expo-google-fonts/nunito-sans/800ExtraBold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+
+export const fontAssets = {
+  BricolageGrotesque_700Bold,
+  NunitoSans_400Regular,
+  NunitoSans_800ExtraBold,
+  SpaceGrotesk_700Bold,
+};

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { OUTLINE_WIDTH } from '@/theme';
+
+import { Illustration, type IllustrationProps } from './Illustration';
+
+interface IllustrationTileProps extends Omit<IllustrationProps, 'size'> {
+  size?: number;
+  shape?: 'tinted' | 'outlined' | 'circle';
+}
+
+export function IllustrationTile({
+  subject,
+  variant,
+  size = 54,
+  shape = 'tinted',
+}: IllustrationTileProps) {
+  const { colors } = useTheme();
+  const isCircle = shape === 'circle';
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * (isCircle ? 0.5 : 0.3) },
+        shape === 'tinted'
+          ? { backgroundColor: colors[`${subject}Tile`] }
+          : { backgroundColor: colors.paper, borderColor: colors.ink, borderWidth: OUTLINE_WIDTH },
+      ]}
+    >
+      <Illustration
+        subject={subject}
+        variant={variant}
+        size={Math.round(size * (isCircle ? 0.7 : 0.78))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
