@@ -1,10 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme';
 
-export type IconComponent = LucideIcon;
+/** A Lucide icon, imported by its own path. */
+export type IconComponent = ComponentType<{
+  color?: string;
+  fill?: string;
+  size?: number;
+  strokeWidth?: number;
+}>;
 
 interface IconProps {
   icon: IconComponent;
