@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '@/hooks/useTextScale';
 import { spacing } from '@/theme';
 
-const MIN_COLUMN_WIDTH = 132;
+const MIN_COLUMN_WIDTH = 140;
 
 /** Puts its children side by side, and stacks them when each would be too narrow for its text. */
 export function FieldRow({ children }: { children: ReactNode }) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -10,6 +10,7 @@ import {
 import type { Elevation } from '@/theme';
 
 import { RaisedPressable } from './RaisedPressable';
+import { SwipedRowContext } from './swipedRowContext';
 
 export interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Draws the offset shadow that the surface moves into. Without it, the surface dims. */
@@ -18,18 +19,21 @@ export interface PressableSurfaceProps extends Omit<PressableProps, 'style' | 'c
   children?: ReactNode;
 }
 
-export function PressableSurface({ elevation, style, ...pressableProps }: PressableSurfaceProps) {
-  const role = pressableProps.role ?? 'button';
-  if (elevation) {
-    return <RaisedPressable {...pressableProps} role={role} elevation={elevation} style={style} />;
-  }
+export function PressableSurface({
+  elevation,
+  role = 'button',
+  onPress,
+  style,
+  ...otherProps
+}: PressableSurfaceProps) {
+  // A mouse drag ends with a click, which must not press the row that it swiped.
+  const isSwiped = useContext(SwipedRowContext);
+  const pressableProps = { ...otherProps, role, onPress: isSwiped ? undefined : onPress };
+
+  if (elevation) return <RaisedPressable {...pressableProps} elevation={elevation} style={style} />;
   // List rows hold several flat surfaces, so these mount no animated component.
   return (
-    <Pressable
-      {...pressableProps}
-      role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-    />
+    <Pressable {...pressableProps} style={({ pressed }) => [style, pressed && styles.pressed]} />
   );
 }
 

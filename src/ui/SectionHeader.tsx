@@ -26,8 +26,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1, paddingVertical: spacing.md },
+  title: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },
 });

@@ -10,7 +10,12 @@ import {
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -95,8 +100,12 @@ export function Sheet({
     .onEnd(({ translationY, velocityY }, isCompleted) => {
       const isDismissal =
         isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY);
+      const restoreAnimation = withSpring(0, motion.sheetSpring);
+      // The exit ends with restoreAnimation, so that the sheet returns if onClose leaves it mounted.
       translateY.set(
-        withSpring(isDismissal && !discardPrompt ? windowHeight : 0, motion.sheetSpring),
+        isDismissal && !discardPrompt
+          ? withSequence(withSpring(windowHeight, motion.sheetSpring), restoreAnimation)
+          : restoreAnimation,
       );
       if (isDismissal) requestClose();
     });

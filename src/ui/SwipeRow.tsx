@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
 import { PressableSurface } from './PressableSurface';
+import { SwipedRowContext } from './swipedRowContext';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 76;
@@ -33,12 +34,17 @@ export function SwipeRow({ actions, recordKey, children }: SwipeRowProps) {
   const actionWidth = ACTION_WIDTH * Math.min(useTextScale(), MAX_ACTION_SCALE);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openRecordKey, setOpenRecordKey] = useState<string | null>(null);
+  const isOpen = openRecordKey === recordKey;
+  // Swipeable rebuilds its gesture when a handler changes, which must not happen during a drag.
+  const handleOpen = useCallback(() => setOpenRecordKey(recordKey), [recordKey]);
+  const handleClose = useCallback(() => setOpenRecordKey(null), []);
 
-  if (openRecordKey !== null && openRecordKey !== recordKey) setOpenRecordKey(null);
+  if (openRecordKey !== null && !isOpen) setOpenRecordKey(null);
 
   useEffect(() => {
-    swipeableRef.current?.reset();
-  }, [recordKey]);
+    const swipeable = swipeableRef.current;
+    return isOpen ? () => swipeable?.reset() : undefined;
+  }, [isOpen]);
 
   function renderAction({ label, icon, onPress, tone }: SwipeAction) {
     const isDanger = tone === 'danger';
@@ -65,16 +71,16 @@ export function SwipeRow({ actions, recordKey, children }: SwipeRowProps) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenRecordKey(recordKey)}
-      onSwipeableClose={() => setOpenRecordKey(null)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableClose={handleClose}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
         <View style={[styles.actions, { width: actionWidth * actions.length }]}>
-          {openRecordKey === recordKey && actions.map(renderAction)}
+          {isOpen && actions.map(renderAction)}
         </View>
       )}
     >
-      {children}
+      <SwipedRowContext value={isOpen}>{children}</SwipedRowContext>
     </Swipeable>
   );
 }

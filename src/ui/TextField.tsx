@@ -46,6 +46,7 @@ export function TextField({
   // lineHeight is left out because it shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getTextStyle(textVariant, theme.textScale);
   const isInvalid = Boolean(error);
+  const hasInlineSuffix = variant === 'hero' && Boolean(suffix) && !leading;
 
   return (
     <Field
@@ -58,41 +59,49 @@ export function TextField({
     >
       <View style={getFieldBoxStyle(theme, { isInvalid, isFocused })}>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
-        <TextInput
-          aria-label={label}
-          aria-invalid={isInvalid}
-          accessibilityHint={error ?? hint}
-          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
-          placeholderTextColor={theme.colors.textSecondary}
-          cursorColor={theme.colors.accent}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            setFocusedField(fieldRef.current);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            setFocusedField(null);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            { fontFamily, fontSize, color: theme.colors.text },
-            variant === 'hero' && styles.hero,
-            inputProps.multiline && styles.multiline,
-            Boolean(leading) && styles.afterLeading,
-            Boolean(suffix || trailing) && styles.beforeTrailing,
-            style,
-          ]}
-        />
-        {suffix ? (
-          <Text
-            variant={variant === 'hero' ? 'body' : 'detail'}
-            color="textSecondary"
-            style={styles.suffix}
-          >
+        <View style={styles.inputArea}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={isInvalid}
+            accessibilityHint={error ?? hint}
+            keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
+            placeholderTextColor={theme.colors.textSecondary}
+            cursorColor={theme.colors.accent}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              setFocusedField(fieldRef.current);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              setFocusedField(null);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, color: theme.colors.text },
+              variant === 'hero' && styles.hero,
+              inputProps.multiline && styles.multiline,
+              Boolean(leading) && styles.afterLeading,
+              Boolean(suffix || trailing) && styles.beforeTrailing,
+              hasInlineSuffix && styles.beforeInlineSuffix,
+              style,
+            ]}
+          />
+          {hasInlineSuffix && (
+            <View style={styles.inlineSuffix}>
+              {/* An invisible copy of the value moves the suffix to the end of the typed text. */}
+              <Text aria-hidden variant={textVariant} numberOfLines={1} style={styles.valueCopy}>
+                {inputProps.value || inputProps.placeholder || '0'}
+              </Text>
+              <Text color="textSecondary">{suffix}</Text>
+            </View>
+          )}
+        </View>
+        {suffix && !hasInlineSuffix ? (
+          <Text variant="detail" color="textSecondary" style={styles.suffix}>
             {suffix}
           </Text>
         ) : null}
@@ -103,9 +112,9 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  inputArea: { flex: 1, alignSelf: 'stretch' },
   input: {
-    flex: 1,
-    alignSelf: 'stretch',
+    flexGrow: 1,
     minWidth: 0,
     paddingLeft: FIELD_PADDING,
     paddingRight: FIELD_PADDING,
@@ -125,5 +134,18 @@ const styles = StyleSheet.create({
   beforeTrailing: { paddingRight: spacing.xs },
   leading: { minWidth: 40, alignItems: 'center', paddingLeft: spacing.xs },
   suffix: { paddingRight: spacing.md },
+  beforeInlineSuffix: { paddingRight: spacing.xl },
+  inlineSuffix: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.xs,
+    bottom: 0,
+    left: FIELD_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  valueCopy: { flexShrink: 1, letterSpacing: 0, opacity: 0 },
   trailing: { paddingRight: spacing.sm },
 });

@@ -1,10 +1,9 @@
-import { css } from 'react-native-reanimated';
-
 import { motion } from '@/theme';
 
-export const animations = css.create({
+/** CSS animations for Reanimated views. */
+export const animations = {
   fadeIn: {
-    animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
+    animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
     animationDuration: motion.fadeMs,
   },
-});
+};

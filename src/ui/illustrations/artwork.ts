@@ -21,6 +21,7 @@ export const ARTWORK_SIZE = 64;
 
 const INK = '#231A14';
 const CURD = '#FFFBEE';
+const CURD_MARK = '#D9C391';
 const PASTE = '#FFF3C9';
 const RIND = '#F0A92A';
 const RIND_TOP = '#FFE08A';
@@ -61,26 +62,33 @@ export const artworks: Record<IllustrationSubject, Record<IllustrationVariant, A
   cheese: {
     prep: {
       paths: [
-        createShape('M11 28c-2-6 3-11 8-10 1-6 8-8 12-5 5-4 13-1 14 5 6-1 10 5 8 10v6H11z', CURD),
-        createLine('M23 23q3-3 6-1M36 21q4-1 5 3', '#D9C391', 1.8),
-        createShape('M11 32l3.5 18c1 4 9 6 17.5 6s16.5-2 17.5-6L53 32z', MOULD),
-        createShape('M8 27q24 7 48 0v5.5q-24 8-48 0z', MOULD),
+        createShape('M8 27l2 17a22 10 0 0 0 44 0l2-17a24 10 0 0 0-48 0z', MOULD),
+        createShape('M12 17v9a20 8 0 0 0 40 0v-9z', PASTE),
+        createShape(getEllipsePath(32, 17, 20, 8), CURD),
+        createLine('M21 17l3-1M29 13.5h3M30 20l3 .5M37 16.5l2-1.5M42 19l2-1', CURD_MARK, 1.8),
         createDots(MOULD_HOLE, [
-          [19, 41, 1.5],
-          [27.5, 42.5, 1.5],
-          [36.5, 42.5, 1.5],
-          [45, 41, 1.5],
-          [23.5, 48.5, 1.5],
-          [32, 49.5, 1.5],
-          [40.5, 48.5, 1.5],
+          [14.5, 37, 1.5],
+          [22.5, 40, 1.5],
+          [32, 41, 1.5],
+          [41.5, 40, 1.5],
+          [49.5, 37, 1.5],
+          [18, 45, 1.5],
+          [27, 47.5, 1.5],
+          [37, 47.5, 1.5],
+          [46, 45, 1.5],
         ]),
+        { ...createShape('M56 51c-5 6-3 9 0 9s5-3 0-9z', CURD), strokeWidth: 1.8 },
       ],
     },
     aging: {
       paths: [
         createShape('M6 25v16a26 12 0 0 0 52 0V25z', RIND),
         createShape(getEllipsePath(32, 25, 26, 12), RIND_TOP),
-        createLine(`${getEllipsePath(32, 25, 16, 6.5)}M27 25h10`, RIND, 1.8),
+        createLine(
+          'M19 23l13 8M26 19.5l16 10M35 18.5l12 7.5M45 23l-13 8M38 19.5l-16 10M29 18.5l-12 7.5',
+          RIND,
+          1.8,
+        ),
         createLine('M12 38v4M19 41v5M27.5 43v4M36.5 43v5M45 41v4M52 38v4', RIND_MARK, 1.8),
       ],
     },
@@ -116,7 +124,7 @@ export const artworks: Record<IllustrationSubject, Record<IllustrationVariant, A
   charcuterie: {
     prep: {
       paths: [
-        createShape('M6 33v9c0 8 11 13 25 13 15 0 27-6 27-15v-9z', FAT),
+        createShape('M6 33v9c0 8 11 13 25 13 15 0 27-6 27-15v-9z', CURED_MEAT),
         createShape(
           'M6 33c0-8 9-11 17-12 6-1 9-4 17-3 10 1 18 6 18 13 0 9-12 15-27 15C17 46 6 41 6 33z',
           FRESH_MEAT,
@@ -150,13 +158,17 @@ export const artworks: Record<IllustrationSubject, Record<IllustrationVariant, A
         createShape('M43 16H22a16 16 0 0 0 0 32h21z', CASING),
         createLine('M20 18.5q-7 13.5 0 27M30 18.2q-8 13.8 0 27.6M8.2 32H30', FAT, 1.9),
         createShape(getEllipsePath(44, 32, 14, 16), CURED_MEAT),
-        createLine('M37 27q4-6 8-3t6 1M36 35q4-4 8-1t8-2M41 41q3 2 7-1', FAT, 2.1),
+        createLine(
+          'M43 21q-2 6 2 10t1 12M45 31q4-1 7-5M44 30q-5 0-8 3M47 37l5 1M39.5 38.5l1.5 2M37.5 25.5l.5-1',
+          FAT,
+          1.9,
+        ),
       ],
     },
     finished: {
       paths: [
         ...board,
-        createShape(getEllipsePath(44, 30, 12, 14), CASING),
+        createShape(getEllipsePath(44, 30, 12, 14), CURED_MEAT),
         createShape(getEllipsePath(34, 31, 12, 14), CURED_MEAT),
         createShape(getEllipsePath(22, 33, 12, 14), CURED_MEAT),
         createDots(FAT, [
