@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -11,11 +11,25 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The tab bar pads the bottom inset itself. */
   hasTabBar?: boolean;
+  /** Keeps the content and the footer above the keyboard, for a screen with fields. */
+  avoidsKeyboard?: boolean;
 }
 
-export function Screen({ children, footer, hasTabBar = false }: ScreenProps) {
+export function Screen({
+  children,
+  footer,
+  hasTabBar = false,
+  avoidsKeyboard = false,
+}: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const content = (
+    <>
+      <View style={styles.fill}>{children}</View>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </>
+  );
+
   return (
     <View
       style={[
@@ -29,8 +43,17 @@ export function Screen({ children, footer, hasTabBar = false }: ScreenProps) {
         },
       ]}
     >
-      <View style={styles.fill}>{children}</View>
-      {footer ? <Footer>{footer}</Footer> : null}
+      {avoidsKeyboard ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footer ? -insets.bottom : 0}
+          style={styles.fill}
+        >
+          {content}
+        </KeyboardAvoidingView>
+      ) : (
+        content
+      )}
     </View>
   );
 }

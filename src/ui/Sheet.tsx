@@ -124,6 +124,7 @@ export function Sheet({
       hasBackdrop={false}
       animationIn={IDENTITY_ANIMATION}
       animationInTiming={1}
+      useNativeDriver
       onBackButtonPress={isActive && onClose ? handleBack : NO_BACK_HANDLER}
       style={styles.modal}
     >
