@@ -1,0 +1,34 @@
+import { count, desc, eq, getTableColumns } from 'drizzle-orm';
+
+import type { TaskCompletion, TaskCount } from '@/lib/model';
+
+import type { Db } from './database';
+import { reminderCompletions, reminderRules } from './schema';
+
+const taskColumns = { task: reminderRules.task, customText: reminderRules.customText };
+const IS_RULE_OF_COMPLETION = eq(reminderRules.id, reminderCompletions.ruleId);
+
+/** Newest first. */
+export function listBatchCompletions(
+  db: Db,
+  batchId: string,
+  limit: number,
+): Promise<TaskCompletion[]> {
+  return db
+    .select({ ...getTableColumns(reminderCompletions), ...taskColumns })
+    .from(reminderCompletions)
+    .innerJoin(reminderRules, IS_RULE_OF_COMPLETION)
+    .where(eq(reminderRules.batchId, batchId))
+    .orderBy(desc(reminderCompletions.completedAt))
+    .limit(limit);
+}
+
+export function countCompletionsByTask(db: Db, batchId: string): Promise<TaskCount[]> {
+  return db
+    .select({ ...taskColumns, completionCount: count() })
+    .from(reminderCompletions)
+    .innerJoin(reminderRules, IS_RULE_OF_COMPLETION)
+    .where(eq(reminderRules.batchId, batchId))
+    .groupBy(reminderRules.task, reminderRules.customText)
+    .orderBy(desc(count()));
+}

@@ -1,0 +1,13 @@
+import type { Batch, IsoDateTime, ReminderRule } from './model';
+import type { WeightStatus } from './weightLoss';
+
+/** A batch without its long texts, with the figures that lists and widgets show. */
+export interface BatchSummary extends Omit<Batch, 'notes' | 'tastingNote'> {
+  agingStartedAt: IsoDateTime | null;
+  /** Null without a baseline. */
+  weightStatus: WeightStatus | null;
+  /** The active rule with the earliest `nextAt`. */
+  nextRule: ReminderRule | null;
+}
+
+export type BatchDetail = Batch & BatchSummary;

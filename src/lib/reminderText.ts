@@ -1,0 +1,25 @@
+import { t } from '@/i18n';
+
+import { countCalendarDays, toDate } from './dates';
+import type { Formatter } from './formatter';
+import type { IsoDateTime, ReminderRule } from './model';
+
+export function getTaskName({
+  task,
+  customText,
+}: Pick<ReminderRule, 'task' | 'customText'>): string {
+  return customText ?? t(`reminders.tasks.${task}`);
+}
+
+export function isDue(nextAt: IsoDateTime, now: Date): boolean {
+  return toDate(nextAt) <= now;
+}
+
+/** "Due since 08:00", "Due since yesterday", "Due for 3 days", or "Tomorrow, 18:00". */
+export function formatDueText(nextAt: IsoDateTime, formatter: Formatter, now: Date): string {
+  if (!isDue(nextAt, now)) return formatter.formatDayAndTime(nextAt, now);
+  const dayCount = countCalendarDays(nextAt, now);
+  return dayCount === 0
+    ? t('reminders.dueSince', { time: formatter.formatTime(nextAt) })
+    : t('reminders.dueForDays', { count: dayCount });
+}
