@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+
+import { systemClock } from '@/services/clock';
+import { getDeviceLocale } from '@/services/deviceLocale';
+import { createKeyValueStore } from '@/services/keyValueStore';
+import type { Services } from '@/services/services';
+
+import { createDevServices } from './devServices';
+import { createFakeDevice } from './fakeDevice';
+import { parseScenario, SCENARIO_PARAMETERS } from './scenario';
+
+/** Removes the scenario from the address, so that a reload keeps the data. */
+function takeScenarioFromUrl() {
+  const url = new URL(window.location.href);
+  const scenario = parseScenario(url.search);
+  for (const parameter of SCENARIO_PARAMETERS) url.searchParams.delete(parameter);
+  window.history.replaceState(null, '', url);
+  return scenario;
+}
+
+export function createBrowserServices(): Services {
+  const services = createDevServices(
+    {
+      ...createFakeDevice(),
+      createId: randomUUID,
+      keyValueStore: createKeyValueStore(),
+      clock: systemClock,
+      locale: getDeviceLocale(),
+    },
+    takeScenarioFromUrl(),
+  );
+  // Browser tests and the console control the stand-ins through this global.
+  Object.assign(window, { rindbookServices: services });
+  return services;
+}

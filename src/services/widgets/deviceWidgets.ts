@@ -1,0 +1,3 @@
+export function createDeviceWidgets(_store: unknown) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function startEntitlementSync(_app: unknown) {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function startReminderSync(_app: unknown) {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function startWidgetSync(_app: unknown) {
+  return () => {};
+}
