@@ -13,12 +13,7 @@ const DISCARD_PROMPT = {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(BackHandler, 'addEventListener').mockClear();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 function renderSheet(props: Partial<SheetProps> = {}) {

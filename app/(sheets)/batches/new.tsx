@@ -1,0 +1,1 @@
+export { NewBatchSheet as default } from '@/components/batches/NewBatchSheet';

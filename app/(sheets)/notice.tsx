@@ -1,0 +1,1 @@
+export { SafetyNoticeSheet as default } from '@/components/notice/SafetyNoticeSheet';

@@ -1,0 +1,31 @@
+import type { TextVariant } from '@/theme';
+import { Text } from '@/ui/Text';
+
+import type { BatchProgress } from './batchText';
+
+const TARGET_VARIANTS = {
+  figure: 'figureSmall',
+  figureLarge: 'figureSmall',
+  figureHero: 'figure',
+} satisfies Partial<Record<TextVariant, TextVariant>>;
+
+interface ProgressFigureProps {
+  progress: BatchProgress;
+  variant: keyof typeof TARGET_VARIANTS;
+  isOnFeaturedCard?: boolean;
+}
+
+export function ProgressFigure({ progress, variant, isOnFeaturedCard }: ProgressFigureProps) {
+  return (
+    <Text variant={variant} color={isOnFeaturedCard ? 'onPrimary' : 'text'}>
+      {progress.figure}
+      <Text
+        variant={TARGET_VARIANTS[variant]}
+        color={isOnFeaturedCard ? 'onPrimarySecondary' : 'textSecondary'}
+        style={{ lineHeight: undefined }}
+      >
+        {progress.targetSuffix}
+      </Text>
+    </Text>
+  );
+}

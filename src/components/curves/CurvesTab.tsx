@@ -1,0 +1,4 @@
+import type { BatchDetail } from '@/lib/batchSummary';
+export function CurvesTab(_props: { batch: BatchDetail }) {
+  return null;
+}

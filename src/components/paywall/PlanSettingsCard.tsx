@@ -1,0 +1,3 @@
+export function PlanSettingsCard() {
+  return null;
+}

@@ -1,0 +1,151 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { BatchSummary } from '@/lib/batchSummary';
+import type { Reading } from '@/lib/model';
+import {
+  createEmptyReadingInput,
+  createReadingFormSchema,
+  type ReadingFormValues,
+  type ReadingInput,
+  toReadingFormValues,
+} from '@/lib/readingInput';
+import { getUnsavedPosition } from '@/lib/weightLoss';
+import { useReadingSnapshot } from '@/state/readings/readingQueries';
+import { addReading, deleteReading, updateReading } from '@/state/readings/readingWrites';
+import { useFormatter } from '@/state/settings';
+import { useApp } from '@/state/useApp';
+import { FieldRow } from '@/ui/FieldRow';
+
+import { deleteReadingWithUndo } from './deleteReadingWithUndo';
+import { UnusualWeightPrompt } from './UnusualWeightPrompt';
+import { useWeightEntry } from './useWeightEntry';
+import { getAdjustmentPath } from '../adjustments/adjustmentPath';
+import { SheetLoader } from '../common/SheetLoader';
+import { DeleteButton } from '../forms/DeleteButton';
+import { FormDateField } from '../forms/FormDateField';
+import { FormSheet } from '../forms/FormSheet';
+import { FormTemperatureField } from '../forms/FormTemperatureField';
+import { FormNumberField, FormTextField } from '../forms/FormTextField';
+import { FormWeightField } from '../forms/FormWeightField';
+import { useFinishSheet } from '../forms/useFinishSheet';
+import { useSaveForm } from '../forms/useSaveForm';
+
+function ReadingForm({ batch, reading }: { batch: BatchSummary; reading: Reading | null }) {
+  const { t } = useTranslation();
+  const app = useApp();
+  const formatter = useFormatter();
+  const finishSheet = useFinishSheet();
+  const [storedInput] = useState(
+    () => reading ?? createEmptyReadingInput(app.services.clock.now().toISOString()),
+  );
+  const rules = { formatter, startedAt: batch.startedAt, storedTime: reading?.takenAt };
+
+  const { form, saveState } = useSaveForm<ReadingFormValues, ReadingInput>({
+    defaultValues: toReadingFormValues(storedInput, formatter),
+    createSchema: (now) => createReadingFormSchema({ ...rules, now }, storedInput),
+    needsConfirmation: (input) => input.weightG !== storedInput.weightG && weightEntry.isUnusual,
+    async save(input) {
+      if (reading) {
+        await updateReading(app, reading.id, input);
+        finishSheet({ message: t('readings.saved') });
+      } else {
+        const { id } = await addReading(app, batch.id, input);
+        finishSheet({ message: t('readings.saved'), undo: () => deleteReading(app, id) });
+      }
+    },
+  });
+  const { control } = form;
+  const [takenAt, weightText] = useWatch({ control, name: ['takenAt', 'weightG'] });
+  const position = reading ? { takenAt, sequence: reading.sequence } : getUnsavedPosition(takenAt);
+  const weightEntry = useWeightEntry(batch, position, weightText);
+  const { weightG, previousWeightG } = weightEntry;
+
+  /** Moves the weight to an adjustment. Other typed values stay in this form, below that one. */
+  function openAdjustment() {
+    const { tempC, humidityPct, ph, note } = form.getValues();
+    const path = getAdjustmentPath(batch.id, { takenAt, previousWeightG, weightG });
+    saveState.cancelConfirmation();
+    if (reading || tempC || humidityPct || ph || note) router.navigate(path);
+    else router.replace(path);
+  }
+
+  return (
+    <FormSheet
+      eyebrow={batch.name}
+      title={t(reading ? 'readings.edit' : 'readings.add')}
+      saveLabel={t('readings.save')}
+      saveState={saveState}
+      confirmation={
+        weightG !== null &&
+        previousWeightG !== null && (
+          <UnusualWeightPrompt
+            weightG={weightG}
+            previousWeightG={previousWeightG}
+            onSave={saveState.confirm}
+            onCorrect={saveState.cancelConfirmation}
+            onAdjust={openAdjustment}
+          />
+        )
+      }
+    >
+      <FormDateField
+        isLabelHidden
+        control={control}
+        name="takenAt"
+        mode="datetime"
+        label={t('common.dateAndTime')}
+      />
+      <FormWeightField
+        autoFocus
+        variant="hero"
+        control={control}
+        name="weightG"
+        label={t('readings.weight')}
+        hint={weightEntry.hint}
+        trailing={weightEntry.lossBadge}
+      />
+      <FieldRow>
+        <FormTemperatureField control={control} name="tempC" label={t('readings.temperature')} />
+        <FormNumberField
+          control={control}
+          name="humidityPct"
+          label={t('readings.humidity')}
+          suffix="%"
+        />
+      </FieldRow>
+      <FieldRow>
+        <FormNumberField preserveLabelCase control={control} name="ph" label={t('readings.ph')} />
+        <View />
+      </FieldRow>
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('readings.note')}
+        placeholder={t('readings.notePlaceholder')}
+      />
+      {reading && (
+        <DeleteButton
+          label={t('readings.delete')}
+          onDelete={async () => finishSheet(await deleteReadingWithUndo(app, reading))}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function ReadingSheet({ batchId, readingId }: { batchId: string; readingId?: string }) {
+  const { t } = useTranslation();
+  return (
+    <SheetLoader
+      title={t(readingId ? 'readings.edit' : 'readings.add')}
+      query={useReadingSnapshot(batchId, readingId)}
+    >
+      {({ batch, entry }) => <ReadingForm batch={batch} reading={entry} />}
+    </SheetLoader>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BatchSummary } from '@/lib/batchSummary';
+import { parseWeightText, type WeightText } from '@/lib/numberFields';
+import { getPreviewLossPct, isUnusualWeight, type TimelinePosition } from '@/lib/weightLoss';
+import { useNow } from '@/state/minute';
+import { usePreviousWeighing } from '@/state/readings/readingQueries';
+import { useFormatter } from '@/state/settings';
+import { Badge } from '@/ui/Badge';
+
+/** What a weight field shows and checks while the user types `weightText` for `position`. */
+export function useWeightEntry(
+  batch: BatchSummary,
+  position: TimelinePosition,
+  weightText: WeightText,
+) {
+  const { t } = useTranslation();
+  const { formatWeight, formatLoss, formatDaysAgo, locale } = useFormatter();
+  const now = useNow();
+  const previousWeighing = usePreviousWeighing(batch, position);
+  const weightG = parseWeightText(weightText, locale);
+  const lossPct = getPreviewLossPct(batch.weightStatus?.model ?? null, position, weightG);
+  const firstWeightHint = batch.weightStatus ? undefined : t('readings.firstWeightHint');
+
+  return {
+    weightG,
+    previousWeightG: previousWeighing?.weightG ?? null,
+    isUnusual:
+      weightG !== null &&
+      previousWeighing !== null &&
+      isUnusualWeight(previousWeighing.weightG, weightG),
+    hint: previousWeighing
+      ? t('readings.previousWeight', {
+          weight: formatWeight(previousWeighing.weightG),
+          when: formatDaysAgo(previousWeighing.takenAt, now),
+        })
+      : firstWeightHint,
+    lossBadge: lossPct !== null && (
+      <Badge label={t('readings.lossValue', { value: formatLoss(lossPct) })} />
+    ),
+  };
+}

@@ -1,0 +1,3 @@
+export function LinkedRecipeCard(_props: { recipeId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultCalendarSetting() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationResponder() {
+  return null;
+}

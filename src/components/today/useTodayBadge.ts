@@ -1,0 +1,3 @@
+export function useTodayBadge() {
+  return { badgeCount: 0 };
+}

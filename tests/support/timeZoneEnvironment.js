@@ -1,0 +1,11 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** A test sees a copy of process.env, so only its environment can change the time zone. */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
