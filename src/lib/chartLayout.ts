@@ -1,0 +1,155 @@
+import {
+  type ChartPoint,
+  createProjection,
+  createValueAxis,
+  getExtent,
+  type Interval,
+  type Projection,
+} from './chartGeometry';
+import { type Curve, type CurveKind, formatTargetLabel } from './curves';
+import { countCalendarDays } from './dates';
+import type { Formatter } from './formatter';
+import { HUMIDITY_RANGE_PCT, PH_RANGE } from './limits';
+
+export interface AxisLabel {
+  /** In points, along the axis. */
+  position: number;
+  text: string;
+}
+
+export interface AnchoredLabel extends AxisLabel {
+  anchor: 'start' | 'middle' | 'end';
+}
+
+/** Everything that the frame of a chart draws. */
+export interface ChartLayout {
+  width: number;
+  height: number;
+  projection: Projection;
+  xLabels: AnchoredLabel[];
+  yLabels: AxisLabel[];
+  targetLabel: AnchoredLabel | null;
+}
+
+/** The days between which the loss may reach the target, as seen from the latest weighing. */
+export interface EstimateBand {
+  origin: ChartPoint;
+  earliestTime: number;
+  latestTime: number;
+}
+
+export const CHART_FONT_SIZE = 12;
+/** The widest digit of the figure typeface, since SVG text cannot be measured before it is drawn. */
+const CHARACTER_WIDTH = CHART_FONT_SIZE * 0.65;
+const MARGINS = { top: 20, right: 7, bottom: 26, labelGap: 10 };
+const YEAR_LABEL_MIN_DAYS = 300;
+
+const AXIS_OPTIONS = {
+  loss: { height: 216, tickCount: 4, minSpan: 2, limits: [0, 100] },
+  temperature: { height: 124, tickCount: 2, minSpan: 2, limits: [-Infinity, Infinity] },
+  humidity: {
+    height: 124,
+    tickCount: 2,
+    minSpan: 4,
+    limits: [HUMIDITY_RANGE_PCT.min, HUMIDITY_RANGE_PCT.max],
+  },
+  ph: { height: 124, tickCount: 2, minSpan: 0.2, limits: [PH_RANGE.min, PH_RANGE.max] },
+} satisfies Record<CurveKind, Record<string, number | Interval>>;
+
+interface LayoutOptions {
+  kind: CurveKind;
+  /** The points of every series; those of the main series come last. */
+  points: ChartPoint[];
+  xDomain: Interval;
+  /** The values of x that get a label, where there is room. */
+  xTicks: number[];
+  formatX: (x: number) => string;
+  target: number | null;
+  formatter: Formatter;
+  width: number;
+}
+
+/** Drops each label that repeats or touches an earlier one. The first and last take precedence. */
+function placeXLabels(labels: AxisLabel[], { area }: Projection): AnchoredLabel[] {
+  const placedLabels: (AnchoredLabel & { extent: Interval })[] = [];
+  for (const label of [...labels.slice(0, 1), ...labels.slice(1).reverse()]) {
+    const halfWidth = (label.text.length * CHARACTER_WIDTH) / 2;
+    const center = Math.min(
+      Math.max(label.position, area.left + halfWidth),
+      area.right - halfWidth,
+    );
+    const extent: Interval = [center - halfWidth, center + halfWidth];
+    const isBlocked = placedLabels.some(
+      (other) =>
+        other.text === label.text || (extent[0] < other.extent[1] && extent[1] > other.extent[0]),
+    );
+    if (isBlocked) continue;
+    const edgeAnchor = center > label.position ? 'start' : 'end';
+    const anchor = center === label.position ? 'middle' : edgeAnchor;
+    placedLabels.push({ ...label, anchor, extent });
+  }
+  return placedLabels.sort((first, second) => first.position - second.position);
+}
+
+/** The end of the target line that is further from the curve, which then does not cross its label. */
+function getTargetAnchor(points: ChartPoint[], target: number): 'start' | 'end' {
+  const [min, max] = getExtent(points.map(({ y }) => y));
+  return Math.abs(target - min) >= Math.abs(target - max) ? 'start' : 'end';
+}
+
+export function createChartLayout(options: LayoutOptions): ChartLayout {
+  const { kind, points, xDomain, xTicks, formatX, target, formatter, width } = options;
+  const { height, ...axisOptions } = AXIS_OPTIONS[kind];
+  const referenceValues = kind === 'loss' ? [0, target ?? 0] : [];
+  const axis = createValueAxis([...points.map(({ y }) => y), ...referenceValues], axisOptions);
+  const unitSuffix = { loss: '%', temperature: '°', humidity: '%', ph: '' }[kind];
+  const formatY = (y: number) => formatter.formatNumber(y, 2) + unitSuffix;
+  const labelLength = Math.max(3, ...axis.ticks.map((tick) => formatY(tick).length));
+  const projection = createProjection(xDomain, axis.domain, {
+    left: Math.ceil(labelLength * CHARACTER_WIDTH) + MARGINS.labelGap,
+    right: width - MARGINS.right,
+    top: target === null ? CHART_FONT_SIZE : MARGINS.top,
+    bottom: height - MARGINS.bottom,
+  });
+
+  return {
+    width,
+    height,
+    projection,
+    xLabels: placeXLabels(
+      xTicks.map((tick) => ({ position: projection.getX(tick), text: formatX(tick) })),
+      projection,
+    ),
+    yLabels: axis.ticks.map((tick) => ({ position: projection.getY(tick), text: formatY(tick) })),
+    targetLabel:
+      target === null
+        ? null
+        : {
+            position: projection.getY(target),
+            text: formatTargetLabel(target, formatter),
+            anchor: getTargetAnchor(points, target),
+          },
+  };
+}
+
+function createTimeFormat([startTime, endTime]: Interval, formatter: Formatter) {
+  const dayCount = countCalendarDays(new Date(startTime), new Date(endTime));
+  return (time: number) => {
+    const date = new Date(time);
+    const dateText = formatter.formatDate(date, dayCount < YEAR_LABEL_MIN_DAYS ? date : undefined);
+    return dayCount < 2 ? `${dateText}, ${formatter.formatTime(date)}` : dateText;
+  };
+}
+
+export function createCurveLayout(curve: Curve, width: number, band?: EstimateBand): ChartLayout {
+  const times = [...curve.points.map(({ x }) => x), curve.baselineTime, band?.latestTime];
+  const xDomain = getExtent(times.filter((time) => typeof time === 'number'));
+  const [startTime, endTime] = xDomain;
+  return createChartLayout({
+    ...curve,
+    xDomain,
+    xTicks: [startTime, (startTime + endTime) / 2, endTime],
+    formatX: createTimeFormat(xDomain, curve.formatter),
+    width,
+  });
+}

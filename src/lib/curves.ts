@@ -1,0 +1,99 @@
+import { t } from '@/i18n';
+
+import type { BatchSummary } from './batchSummary';
+import { type ChartPoint, getExtent } from './chartGeometry';
+import type { Formatter } from './formatter';
+import type { Reading } from './model';
+import { convertFromCelsius } from './units';
+import { getEntryLossPct } from './weightLoss';
+
+export const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
+export type CurveKind = (typeof CURVE_KINDS)[number];
+
+const MIN_POINT_COUNT = 2;
+
+export type CurveReading = Omit<Reading, 'id' | 'batchId' | 'note'>;
+
+export interface Curve {
+  kind: CurveKind;
+  title: string;
+  /** Oldest first. x is the time in milliseconds, and y the value in the user's unit. */
+  points: ChartPoint[];
+  /** The time of the baseline, where the axis of the loss curve starts. Null on other curves. */
+  baselineTime: number | null;
+  target: number | null;
+  formatter: Formatter;
+}
+
+/** One curve of each kind, in the order of CURVE_KINDS. `readings` must be oldest first. */
+export function createCurves(
+  { weightStatus, targetLossPct }: BatchSummary,
+  readings: CurveReading[],
+  formatter: Formatter,
+): Curve[] {
+  const valueGetters: Record<CurveKind, (reading: CurveReading) => number | null> = {
+    loss: (reading) => getEntryLossPct(weightStatus, reading),
+    temperature: ({ tempC }) =>
+      tempC === null ? null : convertFromCelsius(tempC, formatter.locale.tempUnit),
+    humidity: ({ humidityPct }) => humidityPct,
+    ph: ({ ph }) => ph,
+  };
+  const baselineTime = weightStatus && Date.parse(weightStatus.model.baseline.takenAt);
+
+  return CURVE_KINDS.map((kind) => {
+    const points: ChartPoint[] = [];
+    for (const reading of readings) {
+      const value = valueGetters[kind](reading);
+      if (value !== null) points.push({ x: Date.parse(reading.takenAt), y: value });
+    }
+    return {
+      kind,
+      title: t(`curves.titles.${kind}`),
+      points,
+      baselineTime: kind === 'loss' ? baselineTime : null,
+      target: kind === 'loss' ? targetLossPct : null,
+      formatter,
+    };
+  });
+}
+
+export function hasEnoughPoints({ points }: Curve): boolean {
+  return points.length >= MIN_POINT_COUNT;
+}
+
+export function formatCurveValue({ kind, formatter }: Curve, value: number): string {
+  switch (kind) {
+    case 'loss':
+      return formatter.formatLoss(value);
+    case 'temperature':
+      return `${formatter.formatNumber(value, 1)} ${formatter.tempSymbol}`;
+    case 'humidity':
+      return formatter.formatPct(value);
+    case 'ph':
+      return formatter.formatPh(value);
+  }
+}
+
+export function formatTargetLabel(target: number, formatter: Formatter): string {
+  return t('curves.target', { target: formatter.formatPct(target) });
+}
+
+/** What a screen reader says in place of the chart. */
+export function describeCurve(curve: Curve): string {
+  const { title, points, target, formatter } = curve;
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last) return title;
+  const [lowest, highest] = getExtent(points.map(({ y }) => y));
+  const summary = t('curves.summary', {
+    title,
+    pointCount: formatter.formatNumber(points.length, 0),
+    firstValue: formatCurveValue(curve, first.y),
+    firstDate: formatter.formatDate(new Date(first.x)),
+    lastValue: formatCurveValue(curve, last.y),
+    lastDate: formatter.formatDate(new Date(last.x)),
+    lowest: formatCurveValue(curve, lowest),
+    highest: formatCurveValue(curve, highest),
+  });
+  return target === null ? summary : `${summary} ${formatTargetLabel(target, formatter)}.`;
+}
