@@ -1,6 +1,6 @@
 import { count, desc, eq, getTableColumns } from 'drizzle-orm';
 
-import type { TaskCompletion, TaskCount } from '@/lib/model';
+import type { ReminderCompletion, TaskCompletion, TaskCount } from '@/lib/model';
 
 import type { Db } from './database';
 import { reminderCompletions, reminderRules } from './schema';
@@ -31,4 +31,21 @@ export function countCompletionsByTask(db: Db, batchId: string): Promise<TaskCou
     .where(eq(reminderRules.batchId, batchId))
     .groupBy(reminderRules.task, reminderRules.customText)
     .orderBy(desc(count()));
+}
+
+export async function findCompletion(
+  db: Db,
+  completionId: string,
+): Promise<ReminderCompletion | null> {
+  const isCompletion = eq(reminderCompletions.id, completionId);
+  return (await db.select().from(reminderCompletions).where(isCompletion).get()) ?? null;
+}
+
+/** An occurrence that an edit made due again keeps its first completion. */
+export async function insertCompletion(db: Db, completion: ReminderCompletion): Promise<void> {
+  await db.insert(reminderCompletions).values(completion).onConflictDoNothing();
+}
+
+export async function deleteCompletionRow(db: Db, completionId: string): Promise<void> {
+  await db.delete(reminderCompletions).where(eq(reminderCompletions.id, completionId));
 }

@@ -10,4 +10,11 @@ export const reminders = {
   dueSince: 'Due since {{time}}',
   dueForDays_one: 'Due since yesterday',
   dueForDays_other: 'Due for {{count}} days',
+  validation: {
+    customTextRequired: 'Say what needs doing',
+    repeatRange: 'Repeat every {{min}}–{{max}} whole days',
+    offsetRange: 'Start after {{min}}–{{max}} whole days',
+    endsBeforeStart: 'The last day cannot be before the reminder is next due',
+    batchFinished: 'This batch is finished. Reopen it to use reminders',
+  },
 } as const;

@@ -1,19 +1,82 @@
-import type { Db } from '@/db/database';
-import type { Batch, ReminderTemplate } from '@/lib/model';
+import { addDays } from 'date-fns/addDays';
 
+import type { Db } from '@/db/database';
+import { insertRule, listBatchRules, updateRuleRow } from '@/db/reminderRules';
+import { countCalendarDays, toDate, toLocalDate } from '@/lib/dates';
+import type { Batch, ReminderTemplate } from '@/lib/model';
+import { DEFAULT_TIME_OF_DAY, OFFSET_RANGE_DAYS } from '@/lib/reminderInput';
+import { createOccurrence, findOccurrenceAfter, getStartOccurrence } from '@/lib/reminderSchedule';
+
+import { updateRuleAndResetEvent } from './ruleWrites';
 import type { AppContext } from '../appContext';
 
+// The batch use cases call these inside their own transactions.
+
 export async function insertRulesFromTemplates(
-  _app: AppContext,
-  _db: Db,
-  _batch: Batch,
-  _templates: ReminderTemplate[],
-): Promise<void> {}
-export async function deactivateBatchRules(_db: Db, _batchId: string): Promise<void> {}
-export async function countResumableRules(_db: Db, _batchId: string, _now: Date): Promise<number> {
-  return 0;
+  app: AppContext,
+  db: Db,
+  batch: Batch,
+  templates: ReminderTemplate[],
+): Promise<void> {
+  const { clock, createId } = app.services;
+  for (const { task, customText, offsetDays, repeatDays } of templates) {
+    const firstDate = toLocalDate(addDays(toDate(batch.startedAt), offsetDays));
+    const schedule = {
+      nextAt: createOccurrence(firstDate, DEFAULT_TIME_OF_DAY).toISOString(),
+      timeOfDay: DEFAULT_TIME_OF_DAY,
+      repeatDays,
+      endsOn: null,
+    };
+    await insertRule(db, {
+      ...schedule,
+      nextAt: findOccurrenceAfter(schedule, clock.now())?.toISOString() ?? schedule.nextAt,
+      id: createId(),
+      batchId: batch.id,
+      task,
+      customText,
+      copyToCalendar: false,
+      notificationId: null,
+      calendarEventId: null,
+      active: true,
+      isPaused: false,
+    });
+  }
 }
-export async function resumeBatchRules(_db: Db, _batchId: string, _now: Date): Promise<void> {}
-export async function listReminderTemplates(_db: Db, _batch: Batch): Promise<ReminderTemplate[]> {
-  return [];
+
+/** Pauses the active rules, and queues the removal of every calendar event of the batch. */
+export async function deactivateBatchRules(db: Db, batchId: string): Promise<void> {
+  for (const rule of await listBatchRules(db, batchId)) {
+    const isPaused = rule.active || rule.isPaused;
+    await updateRuleAndResetEvent(db, rule, { active: false, isPaused });
+  }
+}
+
+/** The paused rules that have an occurrence left, each with its new `nextAt`. */
+async function listResumableRules(db: Db, batchId: string, now: Date) {
+  return (await listBatchRules(db, batchId)).flatMap((rule) => {
+    const occurrence = rule.isPaused ? getStartOccurrence(rule, now) : null;
+    return occurrence ? [{ id: rule.id, nextAt: occurrence.toISOString() }] : [];
+  });
+}
+
+export async function countResumableRules(db: Db, batchId: string, now: Date): Promise<number> {
+  return (await listResumableRules(db, batchId, now)).length;
+}
+
+export async function resumeBatchRules(db: Db, batchId: string, now: Date): Promise<void> {
+  for (const { id, nextAt } of await listResumableRules(db, batchId, now)) {
+    await updateRuleRow(db, id, { nextAt, active: true, isPaused: false });
+  }
+}
+
+/** Every rule of the batch, dated from its first completed occurrence or else its next one. */
+export async function listReminderTemplates(db: Db, batch: Batch): Promise<ReminderTemplate[]> {
+  const rules = await listBatchRules(db, batch.id);
+  return rules
+    .map(({ task, customText, repeatDays, firstOccurrenceAt, nextAt }) => {
+      const dayCount = countCalendarDays(batch.startedAt, firstOccurrenceAt ?? nextAt);
+      const offsetDays = Math.min(Math.max(dayCount, OFFSET_RANGE_DAYS.min), OFFSET_RANGE_DAYS.max);
+      return { task, customText, offsetDays, repeatDays };
+    })
+    .sort((first, second) => first.offsetDays - second.offsetDays);
 }

@@ -1,0 +1,89 @@
+import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+
+import type { IsoDateTime, ReminderRule } from '@/lib/model';
+import type { RuleSchedule } from '@/lib/reminderSchedule';
+
+import type { Db } from './database';
+import { batches, reminderRules } from './schema';
+
+const ruleColumns = getTableColumns(reminderRules);
+const IS_ACTIVE = eq(reminderRules.active, true);
+
+export async function findRule(db: Db, ruleId: string): Promise<ReminderRule | null> {
+  return (await db.select().from(reminderRules).where(eq(reminderRules.id, ruleId)).get()) ?? null;
+}
+
+export interface RuleWithHistory extends ReminderRule {
+  firstOccurrenceAt: IsoDateTime | null;
+  lastCompletedAt: IsoDateTime | null;
+}
+
+function selectCompletionTime(aggregate: string) {
+  return sql<IsoDateTime | null>`(select ${sql.raw(aggregate)} from "reminderCompletions"
+    where "ruleId" = "reminderRules"."id")`;
+}
+
+/** Active rules first, each group by `nextAt`. */
+export function listBatchRules(db: Db, batchId: string): Promise<RuleWithHistory[]> {
+  return db
+    .select({
+      ...ruleColumns,
+      firstOccurrenceAt: selectCompletionTime('min("occurrenceAt")'),
+      lastCompletedAt: selectCompletionTime('max("completedAt")'),
+    })
+    .from(reminderRules)
+    .where(eq(reminderRules.batchId, batchId))
+    .orderBy(desc(reminderRules.active), reminderRules.nextAt, reminderRules.id);
+}
+
+/** Reads every active rule, so it takes only the columns that occurrences depend on. */
+export function listActiveSchedules(db: Db): Promise<(RuleSchedule & { id: string })[]> {
+  const { id, nextAt, timeOfDay, repeatDays, endsOn } = ruleColumns;
+  return db
+    .select({ id, nextAt, timeOfDay, repeatDays, endsOn })
+    .from(reminderRules)
+    .where(IS_ACTIVE);
+}
+
+export type NamedRule = ReminderRule & { batchName: string };
+
+function selectNamedRules(db: Db) {
+  return db
+    .select({ ...ruleColumns, batchName: batches.name })
+    .from(reminderRules)
+    .innerJoin(batches, eq(batches.id, reminderRules.batchId));
+}
+
+export function listNamedRules(db: Db, ruleIds: string[]): Promise<NamedRule[]> {
+  return selectNamedRules(db).where(inArray(reminderRules.id, ruleIds));
+}
+
+export function listRulesWithoutEvent(db: Db): Promise<NamedRule[]> {
+  const { copyToCalendar, calendarEventId } = ruleColumns;
+  return selectNamedRules(db).where(
+    and(IS_ACTIVE, eq(copyToCalendar, true), isNull(calendarEventId)),
+  );
+}
+
+export async function insertRule(db: Db, rule: ReminderRule): Promise<void> {
+  await db.insert(reminderRules).values(rule);
+}
+
+export async function updateRuleRow(
+  db: Db,
+  ruleId: string,
+  changes: Partial<ReminderRule>,
+): Promise<void> {
+  await db.update(reminderRules).set(changes).where(eq(reminderRules.id, ruleId));
+}
+
+export async function deleteRuleRow(db: Db, ruleId: string): Promise<void> {
+  await db.delete(reminderRules).where(eq(reminderRules.id, ruleId));
+}
+
+export async function clearNotificationIds(db: Db, notificationIds: string[]): Promise<void> {
+  await db
+    .update(reminderRules)
+    .set({ notificationId: null })
+    .where(inArray(reminderRules.notificationId, notificationIds));
+}

@@ -1,0 +1,79 @@
+import { getBatch } from '@/db/batches';
+import { queueCalendarRemoval } from '@/db/calendarRemovals';
+import type { Db } from '@/db/database';
+import { deleteRuleRow, findRule, insertRule, updateRuleRow } from '@/db/reminderRules';
+import { t } from '@/i18n';
+import { toLocalDate } from '@/lib/dates';
+import { parseInput, requireRecord, ValidationError } from '@/lib/errors';
+import type { ReminderRule } from '@/lib/model';
+import { type ReminderInput, reminderSchema } from '@/lib/reminderInput';
+import { alignOccurrence, createOccurrence, toTimeOfDay } from '@/lib/reminderSchedule';
+
+import type { AppContext } from '../appContext';
+import { commitWrite } from '../writes';
+
+/** An unchanged `nextAt` keeps the stored time, from which it differs in a skipped hour. */
+function getRuleTime(nextAt: string, storedRule: ReminderRule | null) {
+  if (storedRule?.nextAt === nextAt) return { nextAt, timeOfDay: storedRule.timeOfDay };
+  const timeOfDay = toTimeOfDay(new Date(nextAt));
+  return { nextAt: createOccurrence(toLocalDate(nextAt), timeOfDay).toISOString(), timeOfDay };
+}
+
+/** The calendar reconciliation then removes the old event, and creates one if the rule needs it. */
+export async function updateRuleAndResetEvent(
+  db: Db,
+  rule: ReminderRule,
+  changes: Partial<ReminderRule>,
+): Promise<void> {
+  await queueCalendarRemoval(db, rule);
+  await updateRuleRow(db, rule.id, { ...changes, calendarEventId: null });
+}
+
+/** Adds a rule, or replaces the one with `ruleId`. A saved rule is always active. */
+export function saveReminderRule(
+  app: AppContext,
+  batchId: string,
+  input: ReminderInput,
+  ruleId?: string,
+): Promise<ReminderRule> {
+  return commitWrite(app, ['reminders'], async (db) => {
+    const values = parseInput(reminderSchema, input);
+    if ((await getBatch(db, batchId)).stage === 'finished') {
+      throw new ValidationError({ nextAt: t('reminders.validation.batchFinished') });
+    }
+    const storedRule = ruleId ? requireRecord(await findRule(db, ruleId), 'rule', ruleId) : null;
+    const rule: ReminderRule = {
+      ...values,
+      ...getRuleTime(values.nextAt, storedRule),
+      id: storedRule?.id ?? app.services.createId(),
+      batchId: storedRule?.batchId ?? batchId,
+      notificationId: storedRule?.notificationId ?? null,
+      calendarEventId: null,
+      active: true,
+      isPaused: false,
+    };
+    await (storedRule ? updateRuleAndResetEvent(db, storedRule, rule) : insertRule(db, rule));
+    return rule;
+  });
+}
+
+/** Also deletes the completions of the rule. */
+export function deleteReminderRule(app: AppContext, ruleId: string): Promise<void> {
+  return commitWrite(app, ['reminders'], async (db) => {
+    const rule = await findRule(db, ruleId);
+    if (rule) await queueCalendarRemoval(db, rule);
+    await deleteRuleRow(db, ruleId);
+  });
+}
+
+/** Moves `nextAt` of each rule to its `timeOfDay` in the current time zone. */
+export function alignRules(app: AppContext, ruleIds: string[]): Promise<void> {
+  return commitWrite(app, ['reminders'], async (db) => {
+    for (const ruleId of ruleIds) {
+      const rule = await findRule(db, ruleId);
+      if (!rule) continue;
+      const nextAt = alignOccurrence(rule.nextAt, rule.timeOfDay).toISOString();
+      await updateRuleAndResetEvent(db, rule, { nextAt });
+    }
+  });
+}
