@@ -212,6 +212,7 @@ export const reminderRules = sqliteTable(
     notificationId: text(),
     calendarEventId: text(),
     active: integer({ mode: 'boolean' }).notNull(),
+    isPaused: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     index('reminderRules_batch').on(table.batchId, table.active, table.nextAt),

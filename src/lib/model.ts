@@ -99,6 +99,8 @@ export interface ReminderRule {
   notificationId: string | null;
   calendarEventId: string | null;
   active: boolean;
+  /** Made inactive by finishing the batch, so Reopen may resume it. */
+  isPaused: boolean;
 }
 
 export interface ReminderCompletion {

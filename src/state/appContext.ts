@@ -9,6 +9,7 @@ import type { DeviceLocale, Settings } from '@/lib/model';
 import type { Services } from '@/services/services';
 
 import { type Preferences, readPreferences } from './preferences';
+import { createReminderSyncStore, type ReminderSyncState } from './reminders/reminderSyncStore';
 import type { ToastRequest } from './toast';
 import type { WriteListener } from './writes';
 
@@ -24,6 +25,7 @@ export interface AppContext {
   minuteStore: StoreApi<{ now: Date }>;
   lockStore: StoreApi<{ isLocked: boolean }>;
   toastStore: StoreApi<{ toast: ToastRequest | null }>;
+  reminderSyncStore: StoreApi<ReminderSyncState>;
   writeListeners: Set<WriteListener>;
 }
 
@@ -67,6 +69,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       minuteStore: createStore(() => ({ now: startOfMinute(services.clock.now()) })),
       lockStore: createStore(() => ({ isLocked: settings.appLockEnabled })),
       toastStore: createStore<{ toast: ToastRequest | null }>(() => ({ toast: null })),
+      reminderSyncStore: createReminderSyncStore(),
       writeListeners: new Set(),
     };
   } catch (error) {

@@ -17,7 +17,10 @@ type FormWeightFieldProps<Values extends FieldValues, Input> = FormFieldProps<
   Input,
   WeightText
 > &
-  Pick<TextFieldProps, 'label' | 'hint' | 'variant' | 'trailing' | 'autoFocus' | 'onSubmitEditing'>;
+  Pick<
+    TextFieldProps,
+    'label' | 'hint' | 'variant' | 'trailing' | 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'
+  >;
 
 /** A weight in the user's unit: one input, or two for pounds and ounces. */
 export function FormWeightField<Values extends FieldValues, Input>({
@@ -29,6 +32,7 @@ export function FormWeightField<Values extends FieldValues, Input>({
   autoFocus,
   variant = 'figure',
   onSubmitEditing,
+  submitBehavior,
 }: FormWeightFieldProps<Values, Input>) {
   const { t } = useTranslation();
   const weightUnit = useSetting('weightUnit');
@@ -36,7 +40,7 @@ export function FormWeightField<Values extends FieldValues, Input>({
     control,
     name,
   });
-  const sharedProps = { variant, inputMode: 'decimal', onSubmitEditing } as const;
+  const sharedProps = { variant, inputMode: 'decimal', onSubmitEditing, submitBehavior } as const;
   const amountProps = {
     ...sharedProps,
     ref: setInput,

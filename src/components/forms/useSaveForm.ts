@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -86,6 +86,14 @@ export function useSaveForm<Values extends FieldValues, Input>({
     else await saveOnce(input);
   }
 
+  /** Empties the form and allows one more save. The inputs stay mounted and keep their focus. */
+  const resetForm = useCallback(() => {
+    hasStartedSaving.current = false;
+    setIsConfirming(false);
+    setSaveError(undefined);
+    form.reset(undefined, { keepFieldsRef: true });
+  }, [form]);
+
   const { isDirty, isSubmitting, errors } = form.formState;
   const saveState: SaveState = {
     submit: () => void form.handleSubmit(saveOrAskConfirmation)(),
@@ -97,5 +105,5 @@ export function useSaveForm<Values extends FieldValues, Input>({
     hasFieldErrors: Object.keys(errors).length > 0,
     saveError,
   };
-  return { form, saveState };
+  return { form, saveState, resetForm };
 }

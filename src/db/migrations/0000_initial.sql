@@ -105,6 +105,7 @@ CREATE TABLE `reminderRules` (
 	`notificationId` text,
 	`calendarEventId` text,
 	`active` integer NOT NULL,
+	`isPaused` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`batchId`) REFERENCES `batches`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "task_enum" CHECK("task" in ('turn', 'wash_rind', 'weigh', 'check_humidity', 'custom')),
 	CONSTRAINT "repeatDays_range" CHECK("repeatDays" between 1 and 60),
