@@ -48,10 +48,11 @@ const restrictedProperties = [
     property,
     message: HERMES_MESSAGE,
   })),
-  ...['formatToParts', 'toSorted', 'groupBy'].map((property) => ({
+  ...['formatToParts', 'toSorted'].map((property) => ({
     property,
     message: HERMES_MESSAGE,
   })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message: HERMES_MESSAGE })),
   { object: 'Number', property: 'parseFloat', message: 'Use parseDecimal.' },
 ];
 

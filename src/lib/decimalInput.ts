@@ -1,5 +1,6 @@
 const MAX_TEXT_LENGTH = 32;
 const MINUS_SIGNS = /[\u2212\u2013\u2010]/g;
+const FULLWIDTH_CHARACTERS = /[\uff0b-\uff19]/g;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
 
@@ -9,7 +10,8 @@ const GROUPED_NUMBER = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:([.,])(\d*
 
 function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/\s/g, ' ')
+    .replace(FULLWIDTH_CHARACTERS, (character) => character.normalize('NFKC'))
     .replace(MINUS_SIGNS, '-')
     .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(ARABIC_DECIMAL_SEPARATOR, '.');

@@ -10,6 +10,7 @@ import { convertFromCelsius, splitPounds, WEIGHT_SCALES } from './units';
 export const NO_VALUE = '—';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
+const MAX_YEARLESS_DAYS = 182;
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -44,25 +45,25 @@ export function createFormatter(locale: DeviceLocale) {
     return pounds === 0 ? ouncesText : `${pounds} ${symbol} ${ouncesText}`;
   }
 
-  /** "4 Jan". The year is left out only when `now` is given and is in the same year. */
+  /** "4 Jan". The year is left out only when `now` is given and is within half a year. */
   function formatDate(value: DateValue, now?: Date): string {
-    const date = toDate(value);
-    return format(date, date.getFullYear() === now?.getFullYear() ? dayPattern : yearPattern);
+    const isNear =
+      now !== undefined && Math.abs(countCalendarDays(now, value)) <= MAX_YEARLESS_DAYS;
+    return format(toDate(value), isNear ? dayPattern : yearPattern);
   }
 
   function formatTime(value: DateValue): string {
     return format(toDate(value), locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
   }
 
-  /** "Today", "Yesterday", "Tomorrow", "Mon 4 Jan", or "4 Jan 2025" in another year. */
+  /** "Today", "Yesterday", "Tomorrow", "Mon 4 Jan", or "4 Jan 2025" beyond half a year. */
   function formatDay(value: DateValue, now: Date): string {
     const dayCount = countCalendarDays(now, value);
     if (dayCount === 0) return t('common.today');
     if (dayCount === -1) return t('common.yesterday');
     if (dayCount === 1) return t('common.tomorrow');
-    const date = toDate(value);
-    const isCurrentYear = date.getFullYear() === now.getFullYear();
-    return format(date, isCurrentYear ? `EEE ${dayPattern}` : yearPattern);
+    const isNear = Math.abs(dayCount) <= MAX_YEARLESS_DAYS;
+    return format(toDate(value), isNear ? `EEE ${dayPattern}` : yearPattern);
   }
 
   /** "today", "yesterday" or "7 days ago". */

@@ -10,6 +10,9 @@ import { animations } from './animations';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
+/** Keeps the toast below the buttons of a screen's header. */
+const HEADER_CLEARANCE = 32;
+
 interface ToastProps {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -27,7 +30,7 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
       style={[
         styles.toast,
         animations.fadeIn,
-        { top: insets.top + spacing.sm, backgroundColor: colors.toast },
+        { top: insets.top + targetSize + HEADER_CLEARANCE, backgroundColor: colors.toast },
       ]}
     >
       <PressableSurface

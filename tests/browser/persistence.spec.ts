@@ -13,7 +13,6 @@ test('shows 10.0% / 12% for Test Cheddar before and after a reload', async ({ pa
   await clickButton(page, 'Add reading');
   await fillField(page, 'Weight', '1800');
   await clickButton(page, 'Save reading');
-  // The toast covers the header for a moment.
   await expect(page.getByText('Reading saved')).toBeVisible();
   await clickButton(page, 'Back');
 

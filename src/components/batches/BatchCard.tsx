@@ -41,6 +41,8 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
   const reminderText =
     nextRule && joinParts([getTaskName(nextRule), formatDueText(nextRule.nextAt, formatter, now)]);
   const figureText = progress.figure + progress.targetSuffix;
+  const figure = <ProgressFigure progress={progress} variant="figure" />;
+  const bar = isActive ? progress.bar : null;
 
   return (
     <Card padded={false}>
@@ -59,7 +61,7 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
               <Text variant="heading" style={styles.name}>
                 {name}
               </Text>
-              <ProgressFigure progress={progress} variant="figure" />
+              {!bar && figure}
             </View>
             <Text variant="detail" color="textSecondary">
               {status}
@@ -69,7 +71,14 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
             )}
           </View>
         </View>
-        {isActive && progress.bar && <ProgressBar {...progress.bar} />}
+        {bar && (
+          <View style={styles.progressLine}>
+            {figure}
+            <View style={styles.bar}>
+              <ProgressBar {...bar} />
+            </View>
+          </View>
+        )}
         {isActive && (
           <View
             style={[
@@ -107,7 +116,7 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
 });
 
 const styles = StyleSheet.create({
-  content: { gap: 10, padding: CARD_PADDING },
+  content: { gap: spacing.sm, padding: CARD_PADDING },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   titleLine: {
@@ -117,6 +126,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  progressLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  bar: { flexGrow: 1, flexBasis: 96 },
   name: { flexShrink: 1 },
   reminder: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.xs },
   shortcut: { position: 'absolute', right: CARD_PADDING, bottom: CARD_PADDING },

@@ -25,7 +25,7 @@ export function UnitSettings() {
 
   return (
     <Card style={styles.card}>
-      <Field label={t('readings.temperature')}>
+      <Field label={t('settings.units.temperature')}>
         <SegmentedControl
           label={t('settings.units.temperature')}
           options={TEMP_UNITS.map((unit) => ({ value: unit, label: `°${unit}` }))}
