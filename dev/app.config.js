@@ -1,5 +1,8 @@
-module.exports = {
-  ...require('../app.config'),
+const createProductionConfig = require('../app.config');
+
+/** @type {typeof createProductionConfig} */
+module.exports = (context) => ({
+  ...createProductionConfig(context),
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single' },
-};
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
+});
