@@ -93,15 +93,11 @@ export function createLinePath(points: ChartPoint[]): string {
   return generateLine(points) ?? '';
 }
 
-/** The index of the point whose x is closest to `x`. Of equally close points, the last. */
-export function findNearestIndex(points: ChartPoint[], x: number): number {
-  let nearestIndex = 0;
-  let nearestDistance = Infinity;
-  points.forEach((point, index) => {
-    const distance = Math.abs(point.x - x);
-    if (distance > nearestDistance) return;
-    nearestIndex = index;
-    nearestDistance = distance;
-  });
-  return nearestIndex;
+/** The point whose x is closest to `x`. Of equally close points, the last. */
+export function findNearestPoint(points: ChartPoint[], x: number): ChartPoint | undefined {
+  return points.reduce<ChartPoint | undefined>(
+    (nearest, point) =>
+      nearest && Math.abs(nearest.x - x) < Math.abs(point.x - x) ? nearest : point,
+    undefined,
+  );
 }

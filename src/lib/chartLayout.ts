@@ -8,6 +8,7 @@ import {
 } from './chartGeometry';
 import { type Curve, type CurveKind, formatTargetLabel } from './curves';
 import { countCalendarDays } from './dates';
+import type { EstimateBand } from './forecast';
 import type { Formatter } from './formatter';
 import { HUMIDITY_RANGE_PCT, PH_RANGE } from './limits';
 
@@ -31,18 +32,13 @@ export interface ChartLayout {
   targetLabel: AnchoredLabel | null;
 }
 
-/** The days between which the loss may reach the target, as seen from the latest weighing. */
-export interface EstimateBand {
-  origin: ChartPoint;
-  earliestTime: number;
-  latestTime: number;
-}
-
 export const CHART_FONT_SIZE = 12;
 /** The widest digit of the figure typeface, since SVG text cannot be measured before it is drawn. */
 const CHARACTER_WIDTH = CHART_FONT_SIZE * 0.65;
 const MARGINS = { top: 20, right: 7, bottom: 26, labelGap: 10 };
 const YEAR_LABEL_MIN_DAYS = 300;
+/** A distant band runs off the chart, so that the readings keep a quarter of its width. */
+const MAX_AXIS_EXTENSION = 4;
 
 const AXIS_OPTIONS = {
   loss: { height: 216, tickCount: 4, minSpan: 2, limits: [0, 100] },
@@ -58,7 +54,7 @@ const AXIS_OPTIONS = {
 
 interface LayoutOptions {
   kind: CurveKind;
-  /** The points of every series; those of the main series come last. */
+  /** The points of every series. */
   points: ChartPoint[];
   xDomain: Interval;
   /** The values of x that get a label, where there is room. */
@@ -142,14 +138,16 @@ function createTimeFormat([startTime, endTime]: Interval, formatter: Formatter) 
 }
 
 export function createCurveLayout(curve: Curve, width: number, band?: EstimateBand): ChartLayout {
-  const times = [...curve.points.map(({ x }) => x), curve.baselineTime, band?.latestTime];
-  const xDomain = getExtent(times.filter((time) => typeof time === 'number'));
-  const [startTime, endTime] = xDomain;
+  const [firstTime, lastTime] = getExtent(curve.points.map(({ x }) => x));
+  const startTime = Math.min(firstTime, curve.baselineTime ?? firstTime);
+  const endTime = band
+    ? Math.min(band.latestTime, startTime + (band.origin.x - startTime) * MAX_AXIS_EXTENSION)
+    : lastTime;
   return createChartLayout({
     ...curve,
-    xDomain,
+    xDomain: [startTime, endTime],
     xTicks: [startTime, (startTime + endTime) / 2, endTime],
-    formatX: createTimeFormat(xDomain, curve.formatter),
+    formatX: createTimeFormat([startTime, endTime], curve.formatter),
     width,
   });
 }

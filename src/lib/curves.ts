@@ -7,10 +7,10 @@ import type { Reading } from './model';
 import { convertFromCelsius } from './units';
 import { getEntryLossPct } from './weightLoss';
 
-export const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
+const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
 export type CurveKind = (typeof CURVE_KINDS)[number];
 
-const MIN_POINT_COUNT = 2;
+export const MIN_CURVE_POINT_COUNT = 2;
 
 export type CurveReading = Omit<Reading, 'id' | 'batchId' | 'note'>;
 
@@ -57,8 +57,8 @@ export function createCurves(
   });
 }
 
-export function hasEnoughPoints({ points }: Curve): boolean {
-  return points.length >= MIN_POINT_COUNT;
+export function hasEnoughPoints({ points }: Pick<Curve, 'points'>): boolean {
+  return points.length >= MIN_CURVE_POINT_COUNT;
 }
 
 export function formatCurveValue({ kind, formatter }: Curve, value: number): string {

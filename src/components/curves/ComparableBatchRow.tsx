@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BatchSummary } from '@/lib/batchSummary';
+import { joinParts } from '@/lib/recordText';
+import { useFormatter } from '@/state/settings';
+import { Checkbox } from '@/ui/Checkbox';
+import { IllustrationTile } from '@/ui/illustrations/IllustrationTile';
+import { ListRow } from '@/ui/ListRow';
+
+interface ComparableBatchRowProps {
+  batch: BatchSummary;
+  hasSameRecipe: boolean;
+  isSelected: boolean;
+  disabled: boolean;
+  onToggle: () => void;
+}
+
+export function ComparableBatchRow({
+  batch,
+  hasSameRecipe,
+  isSelected,
+  disabled,
+  onToggle,
+}: ComparableBatchRowProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <ListRow
+      title={batch.name}
+      subtitle={joinParts([
+        hasSameRecipe && t('curves.compare.sameRecipe'),
+        formatter.formatDate(batch.startedAt),
+      ])}
+      leading={<IllustrationTile subject={batch.kind} variant={batch.stage} size={40} />}
+      onPress={disabled ? undefined : onToggle}
+      isTrailingInteractive
+      trailing={
+        <Checkbox
+          label={batch.name}
+          isChecked={isSelected}
+          disabled={disabled}
+          onChange={onToggle}
+        />
+      }
+    />
+  );
+}
