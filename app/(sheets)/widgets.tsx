@@ -1,0 +1,1 @@
+export { WidgetsSheet as default } from '@/components/widgets/WidgetsSheet';
