@@ -1,3 +1,1 @@
-export default function Today() {
-  return null;
-}
+export { TodayScreen as default } from '@/components/today/TodayScreen';

@@ -1,0 +1,1 @@
+export { ClimateSheet as default } from '@/components/today/ClimateSheet';

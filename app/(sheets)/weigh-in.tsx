@@ -1,0 +1,1 @@
+export { WeighInSheet as default } from '@/components/today/WeighInSheet';

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { IllustrationTile } from '@/ui/illustrations/IllustrationTile';
+
+import { useOpenWithinBatchLimit } from '../batches/useOpenWithinBatchLimit';
+
+export function NoBatchesCard() {
+  const { t } = useTranslation();
+  const openWithinBatchLimit = useOpenWithinBatchLimit();
+  return (
+    <EmptyState
+      tone="primary"
+      title={t('today.noBatchesTitle')}
+      message={t('today.noBatchesMessage')}
+      illustration={
+        <IllustrationTile subject="cheese" variant="prep" shape="outlined" size={104} />
+      }
+    >
+      <Button
+        variant="ink"
+        label={t('batches.start')}
+        onPress={() => openWithinBatchLimit('/batches/new')}
+      />
+    </EmptyState>
+  );
+}
