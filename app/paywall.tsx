@@ -1,3 +1,7 @@
-export default function Paywall() {
-  return null;
+import { useLocalSearchParams } from 'expo-router';
+
+import { PaywallScreen } from '@/components/paywall/PaywallScreen';
+
+export default function PaywallRoute() {
+  return <PaywallScreen params={useLocalSearchParams()} />;
 }

@@ -1,0 +1,5 @@
+import { LegalScreen } from '@/components/paywall/LegalScreen';
+
+export default function PrivacyRoute() {
+  return <LegalScreen page="privacy" />;
+}
