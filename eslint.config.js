@@ -88,5 +88,7 @@ module.exports = defineConfig([
       'no-console': 'error',
     },
   },
+  // fast-check documents its default import.
+  { files: TEST_FILES, rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['src/ui/Text.tsx', 'src/ui/Sheet.tsx'], rules: { 'no-restricted-imports': 'off' } },
 ]);

@@ -23,6 +23,7 @@ const sharedOptions = {
   },
   testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     ...expoPreset.transformIgnorePatterns.slice(1),

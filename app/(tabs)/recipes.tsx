@@ -1,3 +1,1 @@
-export default function Recipes() {
-  return null;
-}
+export { RecipesScreen as default } from '@/components/recipes/RecipesScreen';

@@ -20,6 +20,7 @@ import {
   toNumberText,
   toWeightText,
 } from './numberFields';
+import type { RecipeInput } from './recipeInput';
 
 export type BatchInput = Pick<
   Batch,
@@ -69,4 +70,29 @@ export function createBatchFormSchema(formatter: Formatter, now: Date, storedInp
     }),
     createBatchSchema(formatter, now, storedInput.startedAt),
   );
+}
+
+export function createInputFromTemplate(template: RecipeInput, now: Date): BatchInput {
+  const { name, kind, targetLossPct, targetAgeDays, body } = template;
+  const startedAt = toLocalDate(now);
+  return { name, kind, startedAt, initialWeightG: null, targetLossPct, targetAgeDays, notes: body };
+}
+
+/** Fills the form from `nextTemplate`. A name or notes that the user typed are kept. */
+export function applyTemplateChange(
+  values: BatchFormValues,
+  previousTemplate: RecipeInput,
+  nextTemplate: RecipeInput,
+  { locale }: Formatter,
+): BatchFormValues {
+  const isNameTyped = values.name !== '' && values.name !== previousTemplate.name;
+  const areNotesTyped = values.notes !== '' && values.notes !== previousTemplate.body;
+  return {
+    ...values,
+    name: isNameTyped ? values.name : nextTemplate.name,
+    notes: areNotesTyped ? values.notes : nextTemplate.body,
+    kind: nextTemplate.kind,
+    targetLossPct: toNumberText(nextTemplate.targetLossPct, locale),
+    targetAgeDays: toNumberText(nextTemplate.targetAgeDays, locale),
+  };
 }

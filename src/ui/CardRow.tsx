@@ -28,14 +28,20 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps) {
         },
       ]}
     >
-      {!isFirst && <Divider isInset />}
       {children}
+      {/* Out of the flow: FlashList ignores a height change of 1 pt, which would leave a seam. */}
+      {!isFirst && (
+        <View style={styles.divider}>
+          <Divider isInset />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { borderLeftWidth: OUTLINE_WIDTH, borderRightWidth: OUTLINE_WIDTH, overflow: 'hidden' },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: {
     borderTopWidth: OUTLINE_WIDTH,
     borderTopLeftRadius: radii.card,

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import { useIsContentHidden } from '@/hooks/useIsContentHidden';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme';
 
@@ -30,6 +31,7 @@ export function PickerField<T extends string>({
   hint,
 }: PickerFieldProps<T>) {
   const theme = useTheme();
+  const isHidden = useIsContentHidden();
   const { colors } = theme;
   const [isActive, setIsActive] = useState(false);
   const { fontFamily, fontSize } = getTextStyle('detailStrong', theme.textScale);
@@ -66,7 +68,9 @@ export function PickerField<T extends string>({
   return (
     <Field label={label} error={error} hint={hint}>
       <View style={getFieldBoxStyle(theme, { isInvalid: Boolean(error), isFocused: isActive })}>
+        {/* The open dropdown is a native window above the app lock; a remount closes it. */}
         <Picker
+          key={String(isHidden)}
           {...pickerProps}
           mode="dropdown"
           onFocus={() => setIsActive(true)}

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FocusedFieldContext } from '@/hooks/useFocusedFieldScroll';
+import { useIsContentHidden } from '@/hooks/useIsContentHidden';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 
@@ -33,12 +34,14 @@ export function TextField({
   leading,
   trailing,
   variant = 'text',
+  autoFocus,
   onFocus,
   onBlur,
   style,
   ...inputProps
 }: TextFieldProps) {
   const theme = useTheme();
+  const isHidden = useIsContentHidden();
   const setFocusedField = useContext(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -69,6 +72,7 @@ export function TextField({
             placeholderTextColor={theme.colors.textSecondary}
             cursorColor={theme.colors.accent}
             {...inputProps}
+            autoFocus={autoFocus && !isHidden}
             onFocus={(event) => {
               setIsFocused(true);
               setFocusedField(fieldRef.current);

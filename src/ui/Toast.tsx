@@ -10,17 +10,16 @@ import { animations } from './animations';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
-/** Keeps the toast below the buttons of a screen's header. */
-const HEADER_CLEARANCE = 32;
-
 interface ToastProps {
   message: string;
   action?: { label: string; onPress: () => void };
   /** Called when the message is pressed, and before the action runs. */
   onDismiss: () => void;
+  /** Leaves the Back button of a NavigationHeader uncovered. */
+  isBelowHeader?: boolean;
 }
 
-export function Toast({ message, action, onDismiss }: ToastProps) {
+export function Toast({ message, action, onDismiss, isBelowHeader = false }: ToastProps) {
   const { colors, targetSize } = useTheme();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
@@ -30,7 +29,10 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
       style={[
         styles.toast,
         animations.fadeIn,
-        { top: insets.top + targetSize + HEADER_CLEARANCE, backgroundColor: colors.toast },
+        {
+          top: insets.top + spacing.sm + (isBelowHeader ? targetSize + spacing.gutter : 0),
+          backgroundColor: colors.toast,
+        },
       ]}
     >
       <PressableSurface

@@ -1,3 +1,4 @@
+import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import '@/i18n';
@@ -42,4 +43,15 @@ export async function pickDate(label: string, text: string) {
   await pressButton(fieldName);
   await typeText('Picker value', text);
   await pressButton(fieldName);
+}
+
+/** Chooses `value` in a PickerField, which iOS shows only after a press. */
+export async function pickOption(label: string, value: string) {
+  const fieldButton = screen.queryByRole('button', { name: new RegExp(`^${label},`) });
+  if (fieldButton) fireEvent.press(fieldButton);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .findLast(({ props }) => props.accessibilityLabel === label);
+  await act(async () => picker.props.onValueChange(value));
+  await settleApp();
 }

@@ -1,1 +1,7 @@
-export { NewBatchSheet as default } from '@/components/batches/NewBatchSheet';
+import { useLocalSearchParams } from 'expo-router';
+
+import { NewBatchSheet } from '@/components/batches/NewBatchSheet';
+
+export default function NewBatchRoute() {
+  return <NewBatchSheet {...useLocalSearchParams<{ recipeId?: string; fromBatchId?: string }>()} />;
+}

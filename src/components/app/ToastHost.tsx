@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -17,6 +18,7 @@ export function ToastHost() {
   const { t } = useTranslation();
   const app = useApp();
   const runAction = useAction();
+  const [routeGroup] = useSegments();
   const isLocked = useIsLocked();
   const pendingToast = useStore(app.toastStore, (state) => state.toast);
   // A toast waits behind the lock, where it must be neither announced nor timed out.
@@ -45,6 +47,7 @@ export function ToastHost() {
   return (
     <Toast
       message={message}
+      isBelowHeader={routeGroup !== '(tabs)' && routeGroup !== '(sheets)'}
       action={undo && { label: t('common.undo'), onPress: handleUndo }}
       onDismiss={() => dismissToast(app)}
     />

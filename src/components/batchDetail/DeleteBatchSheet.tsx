@@ -5,45 +5,30 @@ import { useBatchSnapshot } from '@/state/batches/batchQueries';
 import { deleteBatch } from '@/state/batches/batchWrites';
 import { showToast } from '@/state/toast';
 import { useApp } from '@/state/useApp';
-import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 
-import { useCloseRoute } from '../common/navigation';
-import { RouteSheet } from '../common/RouteSheet';
+import { ConfirmDeleteSheet } from '../common/ConfirmDeleteSheet';
 import { SheetLoader } from '../common/SheetLoader';
-import { useAction } from '../common/useAction';
 
 export function DeleteBatchSheet({ batchId }: { batchId: string }) {
   const { t } = useTranslation();
   const app = useApp();
-  const runAction = useAction();
-  const closeRoute = useCloseRoute();
 
   async function deleteAndLeave() {
     await deleteBatch(app, batchId);
     showToast(app, { message: t('batches.delete.deleted') });
-    router.dismissTo('/');
+    router.dismissAll();
   }
 
   return (
     <SheetLoader title={t('batches.delete.title')} query={useBatchSnapshot(batchId)}>
       {(batch) => (
-        <RouteSheet
-          eyebrow={batch.name}
+        <ConfirmDeleteSheet
+          recordName={batch.name}
           title={t('batches.delete.title')}
-          footer={
-            <>
-              <Button
-                variant="danger"
-                label={t('batches.delete.confirm')}
-                onPress={() => void runAction(deleteAndLeave)}
-              />
-              <Button variant="secondary" label={t('batches.delete.keep')} onPress={closeRoute} />
-            </>
-          }
-        >
-          <Text color="textSecondary">{t('batches.delete.message')}</Text>
-        </RouteSheet>
+          message={t('batches.delete.message')}
+          confirmLabel={t('batches.delete.confirm')}
+          onDelete={deleteAndLeave}
+        />
       )}
     </SheetLoader>
   );

@@ -2,6 +2,7 @@ import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
+  type Path,
   useController,
 } from 'react-hook-form';
 
@@ -18,11 +19,12 @@ interface FormField<Value> {
   setInput: (input: unknown) => void;
 }
 
-export function useFormField<Values extends FieldValues, Input, Value>({
-  control,
-  name,
-}: FormFieldProps<Values, Input, Value>): FormField<Value> {
-  const { field, fieldState } = useController({ control, name });
+/** `dependentNames` are validated again when this field changes, so a hidden field drops its error. */
+export function useFormField<Values extends FieldValues, Input, Value>(
+  { control, name }: FormFieldProps<Values, Input, Value>,
+  dependentNames?: Path<Values>[],
+): FormField<Value> {
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentNames } });
   return {
     value: field.value,
     setValue: field.onChange,

@@ -11,20 +11,21 @@ import { t } from '@/i18n';
 import { type BatchInput, createBatchSchema } from '@/lib/batchInput';
 import { toDate, toLocalDate } from '@/lib/dates';
 import { parseInput, ValidationError } from '@/lib/errors';
-import type { Batch, LocalDate, ReminderTemplate } from '@/lib/model';
+import type { Batch, LocalDate, Recipe } from '@/lib/model';
 import { type TastingInput, tastingSchema } from '@/lib/stageInput';
 
 import type { AppContext } from '../appContext';
 import { requireBatchCapacity, requirePaidPlan } from '../plan';
-import { deactivateBatchRules, insertRulesFromTemplates } from '../reminders/batchReminders';
+import {
+  deactivateBatchRules,
+  insertRulesFromTemplates,
+  resetBatchEvents,
+} from '../reminders/batchReminders';
 import { getFormatter } from '../settings';
 import { commitWrite } from '../writes';
 
 /** What a new batch takes from a recipe or an earlier batch, besides the fields of its form. */
-export interface BatchTemplate {
-  recipeId: string | null;
-  reminders: ReminderTemplate[];
-}
+type BatchTemplate = Pick<Batch, 'recipeId'> & Pick<Recipe, 'defaultReminders'>;
 
 export async function createBatch(
   app: AppContext,
@@ -57,7 +58,7 @@ export async function createBatch(
       toStage: 'prep',
       at: batch.stageChangedAt,
     });
-    await insertRulesFromTemplates(app, db, batch, template?.reminders ?? []);
+    await insertRulesFromTemplates(app, db, batch, template?.defaultReminders ?? []);
   });
   return batch;
 }
@@ -83,6 +84,8 @@ export function updateBatch(app: AppContext, batchId: string, input: BatchInput)
       values.startedAt === batch.startedAt
         ? batch.stageChangedAt
         : await moveStartDate(app, db, batch, values.startedAt);
+    // The title of a calendar event holds the name.
+    if (values.name !== batch.name) await resetBatchEvents(db, batchId);
     await updateBatchRow(db, {
       ...batch,
       ...values,

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { DeleteRecipeSheet } from '@/components/recipes/DeleteRecipeSheet';
+
+export default function DeleteRecipeRoute() {
+  return <DeleteRecipeSheet {...useLocalSearchParams<{ recipeId: string }>()} />;
+}
