@@ -33,6 +33,10 @@ export function countCompletionsByTask(db: Db, batchId: string): Promise<TaskCou
     .orderBy(desc(count()));
 }
 
+export function listRuleCompletions(db: Db, ruleId: string): Promise<ReminderCompletion[]> {
+  return db.select().from(reminderCompletions).where(eq(reminderCompletions.ruleId, ruleId));
+}
+
 export async function findCompletion(
   db: Db,
   completionId: string,

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { IsoDateTime, ReminderRule } from '@/lib/model';
-import type { RuleSchedule } from '@/lib/reminderSchedule';
+import type { RuleSchedule, RuleWithHistory } from '@/lib/reminderSchedule';
 
 import type { Db } from './database';
 import { batches, reminderRules } from './schema';
@@ -13,17 +13,12 @@ export async function findRule(db: Db, ruleId: string): Promise<ReminderRule | n
   return (await db.select().from(reminderRules).where(eq(reminderRules.id, ruleId)).get()) ?? null;
 }
 
-export interface RuleWithHistory extends ReminderRule {
-  firstOccurrenceAt: IsoDateTime | null;
-  lastCompletedAt: IsoDateTime | null;
-}
-
 function selectCompletionTime(aggregate: string) {
   return sql<IsoDateTime | null>`(select ${sql.raw(aggregate)} from "reminderCompletions"
     where "ruleId" = "reminderRules"."id")`;
 }
 
-/** Active rules first, each group by `nextAt`. */
+/** Active rules first. Within a group the order is that of creation, so that Done moves no card. */
 export function listBatchRules(db: Db, batchId: string): Promise<RuleWithHistory[]> {
   return db
     .select({
@@ -33,11 +28,13 @@ export function listBatchRules(db: Db, batchId: string): Promise<RuleWithHistory
     })
     .from(reminderRules)
     .where(eq(reminderRules.batchId, batchId))
-    .orderBy(desc(reminderRules.active), reminderRules.nextAt, reminderRules.id);
+    .orderBy(desc(reminderRules.active), sql`rowid`);
 }
 
+export type ActiveSchedule = RuleSchedule & { id: string };
+
 /** Reads every active rule, so it takes only the columns that occurrences depend on. */
-export function listActiveSchedules(db: Db): Promise<(RuleSchedule & { id: string })[]> {
+export function listActiveSchedules(db: Db): Promise<ActiveSchedule[]> {
   const { id, nextAt, timeOfDay, repeatDays, endsOn } = ruleColumns;
   return db
     .select({ id, nextAt, timeOfDay, repeatDays, endsOn })

@@ -6,11 +6,19 @@ import { t } from '@/i18n';
 import { toLocalDate } from './dates';
 import { createFormSchema, createIntegerRangeSchema, createTextSchema } from './fieldSchemas';
 import { REPEAT_RANGE_DAYS } from './limits';
-import { type DeviceLocale, type ReminderRule, type ReminderTemplate, TASKS } from './model';
+import {
+  type DeviceLocale,
+  type IsoDateTime,
+  type Kind,
+  type ReminderRule,
+  type ReminderTemplate,
+  type Task,
+  TASKS,
+} from './model';
 import { parseNumberText, toNumberText } from './numberFields';
-import { createOccurrence } from './reminderSchedule';
+import { createOccurrence, findOccurrenceAfter } from './reminderSchedule';
 
-export const MAX_CUSTOM_TEXT_LENGTH = 40;
+const MAX_CUSTOM_TEXT_LENGTH = 40;
 export const OFFSET_RANGE_DAYS = { min: 0, max: 3650 };
 export const DEFAULT_TIME_OF_DAY = '09:00';
 
@@ -63,7 +71,7 @@ function toTaskFormValues({ task, customText, repeatDays }: TaskFields) {
   };
 }
 
-export type TaskFormValues = ReturnType<typeof toTaskFormValues>;
+type TaskFormValues = ReturnType<typeof toTaskFormValues>;
 
 function parseTaskFormValues(values: TaskFormValues, locale: DeviceLocale): TaskFields {
   return {
@@ -77,7 +85,7 @@ export function toTemplateFormValues(template: ReminderTemplate, locale: DeviceL
   return { ...toTaskFormValues(template), offsetDays: toNumberText(template.offsetDays, locale) };
 }
 
-export type TemplateFormValues = ReturnType<typeof toTemplateFormValues>;
+type TemplateFormValues = ReturnType<typeof toTemplateFormValues>;
 
 /** The result is the input of reminderTemplateSchema. */
 export function parseTemplateFormValues(
@@ -90,14 +98,15 @@ export function parseTemplateFormValues(
   };
 }
 
-const DEFAULT_DURATION_DAYS = 13;
+/** Gives two weeks, with the first day counted. */
+const DEFAULT_END_OFFSET_DAYS = 13;
 
 export function toReminderFormValues(input: ReminderInput) {
   return {
     ...toTaskFormValues(input),
     nextAt: input.nextAt,
     hasEndDate: input.endsOn !== null,
-    endsOn: input.endsOn ?? toLocalDate(addDays(input.nextAt, DEFAULT_DURATION_DAYS)),
+    endsOn: input.endsOn ?? toLocalDate(addDays(input.nextAt, DEFAULT_END_OFFSET_DAYS)),
     copyToCalendar: input.copyToCalendar,
   };
 }
@@ -117,8 +126,42 @@ export function createReminderFormSchema(locale: DeviceLocale) {
 }
 
 /** The next `timeOfDay` after `now`: today or tomorrow. */
-export function getDefaultNextAt(now: Date, timeOfDay = DEFAULT_TIME_OF_DAY): string {
+function getUpcomingTime(now: Date, timeOfDay: string): IsoDateTime {
   const today = createOccurrence(toLocalDate(now), timeOfDay);
   const tomorrow = createOccurrence(toLocalDate(addDays(now, 1)), timeOfDay);
   return (today > now ? today : tomorrow).toISOString();
+}
+
+const DEFAULT_REPEAT_DAYS: Record<Task, number | null> = {
+  turn: 1,
+  wash_rind: 3,
+  weigh: 7,
+  check_humidity: 2,
+  custom: null,
+};
+
+/** The first task of each kind is the default of the form. */
+export const SUGGESTED_TASKS = {
+  cheese: ['turn', 'wash_rind', 'weigh'],
+  charcuterie: ['weigh', 'check_humidity'],
+} as const satisfies Record<Kind, Task[]>;
+
+export function createDefaultReminderInput(task: Task, now: Date): ReminderInput {
+  return {
+    task,
+    customText: null,
+    nextAt: getUpcomingTime(now, DEFAULT_TIME_OF_DAY),
+    repeatDays: DEFAULT_REPEAT_DAYS[task],
+    endsOn: null,
+    copyToCalendar: false,
+  };
+}
+
+/** Saving makes an inactive rule run again, so its form starts from dates that have not passed. */
+export function toReminderInput(rule: ReminderRule, now: Date): ReminderInput {
+  if (rule.active) return rule;
+  const occurrence = rule.isPaused ? findOccurrenceAfter(rule, now) : null;
+  return occurrence
+    ? { ...rule, nextAt: occurrence.toISOString() }
+    : { ...rule, nextAt: getUpcomingTime(now, rule.timeOfDay), endsOn: null };
 }

@@ -8,6 +8,12 @@ import type { IsoDateTime, LocalDate, ReminderRule } from './model';
 
 export type RuleSchedule = Pick<ReminderRule, 'nextAt' | 'timeOfDay' | 'repeatDays' | 'endsOn'>;
 
+export interface RuleWithHistory extends ReminderRule {
+  /** The earliest completed occurrence. */
+  firstOccurrenceAt: IsoDateTime | null;
+  lastCompletedAt: IsoDateTime | null;
+}
+
 /** The end of the 24-hour span of UTC offsets that covers Hawaii (-10) to New Zealand (+13:45). */
 const MAX_UTC_OFFSET_MS = (13 * 60 + 45) * MS_PER_MINUTE;
 
@@ -85,10 +91,10 @@ export function listOccurrences(rule: RuleSchedule, from: Date, until: Date): Da
 
 /** An occurrence is stale once Done, Skip or an edit has moved `nextAt` past it. */
 export function isStaleOccurrence(
-  { active, nextAt, timeOfDay }: Pick<ReminderRule, 'active' | 'nextAt' | 'timeOfDay'>,
+  { nextAt, timeOfDay }: RuleSchedule,
   occurrenceAt: IsoDateTime,
 ): boolean {
-  return !active || alignOccurrence(occurrenceAt, timeOfDay) < alignOccurrence(nextAt, timeOfDay);
+  return alignOccurrence(occurrenceAt, timeOfDay) < alignOccurrence(nextAt, timeOfDay);
 }
 
 /** `nextAt` for a rule that starts or resumes: a repeating rule skips what has already passed. */

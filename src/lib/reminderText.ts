@@ -23,3 +23,15 @@ export function formatDueText(nextAt: IsoDateTime, formatter: Formatter, now: Da
     ? t('reminders.dueSince', { time: formatter.formatTime(nextAt) })
     : t('reminders.dueForDays', { count: dayCount });
 }
+
+/** "Once", "Every day" or "Every 3 days until 25 Jan". */
+export function formatRepeatText(
+  { repeatDays, endsOn }: Pick<ReminderRule, 'repeatDays' | 'endsOn'>,
+  formatter: Formatter,
+  now: Date,
+): string {
+  if (repeatDays === null) return t('reminders.repeatOnce');
+  const repeat = t('reminders.repeat', { count: repeatDays });
+  if (endsOn === null) return repeat;
+  return t('reminders.repeatUntil', { repeat, date: formatter.formatDate(endsOn, now) });
+}

@@ -51,6 +51,13 @@ export async function deactivateBatchRules(db: Db, batchId: string): Promise<voi
   }
 }
 
+/** Replaces the calendar events of the active rules, whose titles hold the name of the batch. */
+export async function resetBatchEvents(db: Db, batchId: string): Promise<void> {
+  for (const rule of await listBatchRules(db, batchId)) {
+    if (rule.active) await updateRuleAndResetEvent(db, rule, {});
+  }
+}
+
 /** The paused rules that have an occurrence left, each with its new `nextAt`. */
 async function listResumableRules(db: Db, batchId: string, now: Date) {
   return (await listBatchRules(db, batchId)).flatMap((rule) => {

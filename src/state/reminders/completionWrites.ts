@@ -48,10 +48,10 @@ async function completeRule(app: AppContext, db: Db, rule: ReminderRule): Promis
   return { ...(await advanceRule(db, rule, now)), completionId };
 }
 
-/** Null when the rule is deleted or the occurrence is stale. */
+/** Null when the rule is deleted or inactive, or the occurrence is stale. */
 async function findOpenRule(db: Db, { ruleId, occurrenceAt }: RuleOccurrence) {
   const rule = await findRule(db, ruleId);
-  return rule && !isStaleOccurrence(rule, occurrenceAt) ? rule : null;
+  return rule?.active && !isStaleOccurrence(rule, occurrenceAt) ? rule : null;
 }
 
 /** Completes all of `occurrences` or none. A stale occurrence gives no change. */
@@ -108,10 +108,12 @@ async function revertChange(db: Db, change: RuleChange): Promise<void> {
   await updateRuleRow(db, rule.id, { nextAt: previousRule.nextAt, active: !isPaused, isPaused });
 }
 
+export async function undoRuleChangesInTransaction(db: Db, changes: RuleChange[]): Promise<void> {
+  for (const change of [...changes].reverse()) await revertChange(db, change);
+}
+
 export function undoRuleChanges(app: AppContext, changes: RuleChange[]): Promise<void> {
-  return commitWrite(app, ['reminders'], async (db) => {
-    for (const change of [...changes].reverse()) await revertChange(db, change);
-  });
+  return commitWrite(app, ['reminders'], (db) => undoRuleChangesInTransaction(db, changes));
 }
 
 /** Deletes the completion. If the rule is still where that Done left it, the task is due again. */

@@ -1,11 +1,12 @@
 import { getBatch } from '@/db/batches';
 import { queueCalendarRemoval } from '@/db/calendarRemovals';
 import type { Db } from '@/db/database';
+import { insertCompletion, listRuleCompletions } from '@/db/reminderCompletions';
 import { deleteRuleRow, findRule, insertRule, updateRuleRow } from '@/db/reminderRules';
 import { t } from '@/i18n';
 import { toLocalDate } from '@/lib/dates';
 import { parseInput, requireRecord, ValidationError } from '@/lib/errors';
-import type { ReminderRule } from '@/lib/model';
+import type { ReminderCompletion, ReminderRule } from '@/lib/model';
 import { type ReminderInput, reminderSchema } from '@/lib/reminderInput';
 import { alignOccurrence, createOccurrence, toTimeOfDay } from '@/lib/reminderSchedule';
 
@@ -57,12 +58,37 @@ export function saveReminderRule(
   });
 }
 
-/** Also deletes the completions of the rule. */
-export function deleteReminderRule(app: AppContext, ruleId: string): Promise<void> {
+interface DeletedRule {
+  rule: ReminderRule;
+  completions: ReminderCompletion[];
+}
+
+/** Also deletes the completions of the rule. Returns what restoreReminderRule needs. */
+export function deleteReminderRule(app: AppContext, ruleId: string): Promise<DeletedRule> {
   return commitWrite(app, ['reminders'], async (db) => {
-    const rule = await findRule(db, ruleId);
-    if (rule) await queueCalendarRemoval(db, rule);
+    const rule = requireRecord(await findRule(db, ruleId), 'rule', ruleId);
+    const completions = await listRuleCompletions(db, ruleId);
+    await queueCalendarRemoval(db, rule);
     await deleteRuleRow(db, ruleId);
+    return { rule, completions };
+  });
+}
+
+/** Undoes deleteReminderRule. The rule comes back paused when its batch has been finished since. */
+export function restoreReminderRule(
+  app: AppContext,
+  { rule, completions }: DeletedRule,
+): Promise<void> {
+  return commitWrite(app, ['reminders'], async (db) => {
+    const isFinished = (await getBatch(db, rule.batchId)).stage === 'finished';
+    await insertRule(db, {
+      ...rule,
+      active: rule.active && !isFinished,
+      isPaused: rule.isPaused || (rule.active && isFinished),
+      notificationId: null,
+      calendarEventId: null,
+    });
+    for (const completion of completions) await insertCompletion(db, completion);
   });
 }
 
