@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { Batch } from '@/lib/model';
+import type { RecordCover } from '@/lib/record/recordModel';
+import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
+import { Illustration } from '@/ui/illustrations/Illustration';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+
+const MAX_LARGE_TITLE_LENGTH = 30;
+
+interface PaperCoverProps {
+  cover: RecordCover;
+  batch: Pick<Batch, 'kind' | 'stage'>;
+}
+
+export function PaperCover({ cover, batch: { kind, stage } }: PaperCoverProps) {
+  const { colors } = useTheme();
+  const { title, subtitle, figures, targets } = cover;
+  return (
+    <View style={styles.cover}>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          >
+            {title}
+          </Text>
+        </View>
+        <Illustration subject={kind} variant={stage} size={60} />
+      </View>
+      <View
+        style={[styles.card, { backgroundColor: colors[`${kind}Tile`], borderColor: colors.ink }]}
+      >
+        <View style={styles.figures}>
+          {figures.map(({ label, value, detail }) => (
+            <View key={label} accessible style={styles.figure}>
+              <Text variant="caption" color="textSecondary">
+                {label}
+              </Text>
+              <Text variant="figure">{value}</Text>
+              {detail ? (
+                <Text variant="caption" color="textSecondary">
+                  {detail}
+                </Text>
+              ) : null}
+            </View>
+          ))}
+        </View>
+        {targets.map((target) => (
+          <View key={target.title} style={styles.target}>
+            <Text variant="captionStrong">{target.title}</Text>
+            <ProgressBar tone="ink" fraction={target.fraction} label={target.title} />
+            {target.detail ? (
+              <Text variant="caption" color="textSecondary">
+                {target.detail}
+              </Text>
+            ) : null}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: OUTLINE_WIDTH,
+  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  figure: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
+  target: { gap: spacing.xs },
+});
