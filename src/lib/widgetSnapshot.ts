@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { t } from '@/i18n';
 
+import { APP_URL } from './appUrl';
 import type { BatchSummary } from './batchSummary';
 import { countCalendarDays, toDate } from './dates';
 import type { Formatter } from './formatter';
@@ -11,8 +12,6 @@ import { joinParts } from './recordText';
 import { formatDueText, getTaskName } from './reminderText';
 
 export const MAX_WIDGET_BATCH_COUNT = 3;
-
-const APP_URL = 'rindbook://';
 
 // iOS stores these values in a property list, which cannot hold null. An absent text is ''.
 

@@ -5,6 +5,7 @@ import { ContentHiddenContext } from '@/hooks/useIsContentHidden';
 import { useAppLock } from '@/state/lock/useAppLock';
 
 import { LockScreen } from './LockScreen';
+import { useDeferredLink } from './useDeferredLink';
 
 /** Mounts `children` at the first unlock and keeps them mounted, so that a typed form survives. */
 export function LockGate({ children }: { children: ReactNode }) {
@@ -12,6 +13,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   const isHidden = status !== 'unlocked';
   const [hasUnlocked, setHasUnlocked] = useState(!isHidden);
   if (!isHidden && !hasUnlocked) setHasUnlocked(true);
+  useDeferredLink(hasUnlocked);
 
   return (
     <View style={styles.fill}>

@@ -15,6 +15,8 @@ import { IllustrationTile } from '@/ui/illustrations/IllustrationTile';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+const BADGE_OVERLAP = 30;
+
 interface LockScreenProps {
   status: Exclude<LockStatus, 'unlocked'>;
   onAction: () => void;
@@ -42,7 +44,7 @@ function BrandCard({ icon }: { icon: IconComponent }) {
           <IllustrationTile subject="cheese" variant="aging" shape="circle" size={104} />
           <IllustrationTile subject="charcuterie" variant="aging" shape="circle" size={104} />
         </View>
-        <Text variant="display" color="onPrimary" align="center">
+        <Text variant="display" color="onPrimary" align="center" style={styles.appName}>
           {t('common.appName')}
         </Text>
       </Card>
@@ -92,10 +94,11 @@ export function LockScreen({ status, onAction }: LockScreenProps) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.gutter, padding: spacing.gutter },
   brand: { alignItems: 'center' },
-  card: { alignSelf: 'stretch', gap: spacing.lg, paddingTop: 36, paddingBottom: 48 },
-  tiles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  card: { alignSelf: 'stretch', gap: spacing.lg },
+  tiles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md, marginTop: spacing.lg },
+  appName: { marginBottom: BADGE_OVERLAP },
   badge: {
-    marginTop: -spacing.xl,
+    marginTop: -BADGE_OVERLAP,
     padding: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: OUTLINE_WIDTH,

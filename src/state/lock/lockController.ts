@@ -45,8 +45,7 @@ export function createLockController(app: AppContext): LockController {
     return { wallMs: clock.now().getTime(), monotonicMs: clock.getMonotonicMs() };
   }
 
-  // Covering on the way out leaves no frame to draw on the way back. It also holds back a
-  // notification response, which can arrive before the app is active.
+  // Covering on the way out leaves no frame to draw on the way back.
   function coverContent(appStatus: AppStateStatus) {
     if (!app.settingsStore.getState().appLockEnabled) return;
     if (getStatus() === 'unlocked') setStatus('covered');
