@@ -155,6 +155,7 @@ export const readings = sqliteTable(
     index('readings_weight')
       .on(table.batchId, table.takenAt, table.sequence, table.weightG)
       .where(HAS_WEIGHT),
+    index('readings_weight_time').on(table.takenAt, table.batchId).where(HAS_WEIGHT),
     createRangeCheck(table.tempC, TEMP_RANGE_C),
     createRangeCheck(table.humidityPct, HUMIDITY_RANGE_PCT),
     createWeightCheck(table.weightG),

@@ -16,3 +16,8 @@ export function setNow(time: string | Date) {
 export async function flushTasks() {
   await jest.advanceTimersByTimeAsync(0);
 }
+
+/** Also lets the reconciliations finish that a first one has caused. Advances the clock by 1 s. */
+export async function settleBackgroundTasks() {
+  await jest.advanceTimersByTimeAsync(1000);
+}

@@ -14,7 +14,7 @@ import {
   toReadingFormValues,
 } from '@/lib/readingInput';
 import { getUnsavedPosition } from '@/lib/weightLoss';
-import { useReadingSnapshot } from '@/state/readings/readingQueries';
+import { usePreviousWeighing, useReadingSnapshot } from '@/state/readings/readingQueries';
 import { addReading, deleteReading, updateReading } from '@/state/readings/readingWrites';
 import { useFormatter } from '@/state/settings';
 import { useApp } from '@/state/useApp';
@@ -61,7 +61,8 @@ function ReadingForm({ batch, reading }: { batch: BatchSummary; reading: Reading
   const { control } = form;
   const [takenAt, weightText] = useWatch({ control, name: ['takenAt', 'weightG'] });
   const position = reading ? { takenAt, sequence: reading.sequence } : getUnsavedPosition(takenAt);
-  const weightEntry = useWeightEntry(batch, position, weightText);
+  const previousWeighing = usePreviousWeighing(batch, position);
+  const weightEntry = useWeightEntry(batch, position, weightText, previousWeighing);
   const { weightG, previousWeightG } = weightEntry;
 
   /** Moves the weight to an adjustment. Other typed values stay in this form, below that one. */

@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { BatchSummary } from '@/lib/batchSummary';
 import { parseWeightText, type WeightText } from '@/lib/numberFields';
-import { getPreviewLossPct, isUnusualWeight, type TimelinePosition } from '@/lib/weightLoss';
+import {
+  getPreviewLossPct,
+  isUnusualWeight,
+  type TimelinePosition,
+  type Weighing,
+} from '@/lib/weightLoss';
 import { useNow } from '@/state/minute';
-import { usePreviousWeighing } from '@/state/readings/readingQueries';
 import { useFormatter } from '@/state/settings';
 import { Badge } from '@/ui/Badge';
 
@@ -13,11 +17,11 @@ export function useWeightEntry(
   batch: BatchSummary,
   position: TimelinePosition,
   weightText: WeightText,
+  previousWeighing: Weighing | null,
 ) {
   const { t } = useTranslation();
   const { formatWeight, formatLoss, formatDaysAgo, locale } = useFormatter();
   const now = useNow();
-  const previousWeighing = usePreviousWeighing(batch, position);
   const weightG = parseWeightText(weightText, locale);
   const lossPct = getPreviewLossPct(batch.weightStatus?.model ?? null, position, weightG);
   const firstWeightHint = batch.weightStatus ? undefined : t('readings.firstWeightHint');

@@ -65,6 +65,7 @@ CREATE TABLE `readings` (
 --> statement-breakpoint
 CREATE INDEX `readings_batch` ON `readings` (`batchId`,`takenAt`,`sequence`);--> statement-breakpoint
 CREATE INDEX `readings_weight` ON `readings` (`batchId`,`takenAt`,`sequence`,`weightG`) WHERE "weightG" is not null;--> statement-breakpoint
+CREATE INDEX `readings_weight_time` ON `readings` (`takenAt`,`batchId`) WHERE "weightG" is not null;--> statement-breakpoint
 CREATE TABLE `recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
