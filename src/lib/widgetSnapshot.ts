@@ -41,7 +41,7 @@ export interface WidgetContent {
   rows: WidgetRow[];
 }
 
-export interface WidgetEntry {
+interface WidgetEntry {
   startMs: number;
   content: WidgetContent;
 }
@@ -49,7 +49,7 @@ export interface WidgetEntry {
 /** What the widgets show from now on, oldest entry first. The last entry never goes out of date. */
 export type WidgetSnapshot = [WidgetEntry, ...WidgetEntry[]];
 
-export interface WidgetSource {
+interface WidgetSource {
   /** The aging batches to show, in order. */
   batches: BatchSummary[];
   isPaid: boolean;

@@ -11,8 +11,7 @@ export const lock = {
   },
   failed: {
     title: 'Still locked',
-    message:
-      'Try again. If your face or fingerprint is not recognised, your phone’s passcode works too.',
+    message: 'If your face or fingerprint does not work, use your phone’s passcode.',
     action: 'Try again',
   },
   credentialMissing: {
