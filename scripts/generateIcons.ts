@@ -11,7 +11,7 @@ import { palettes } from '../src/theme';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets');
 
 /** Keeps the logo inside the 66 dp circle that every launcher mask leaves of a 108 dp layer. */
-const ADAPTIVE_ICON_SCALE = 0.62;
+const ADAPTIVE_ICON_SCALE = 0.6;
 const IOS_ICON_SCALE = 0.95;
 
 interface Asset {

@@ -17,15 +17,15 @@ const { surface, text, textSecondary, primary, charcuterie } = palettes.light;
 const EXAMPLE_ROWS = [
   {
     name: 'Farmhouse cheddar',
-    task: 'Turn the wheel · today',
+    task: 'Turn the wheel · Today, 8:00',
     loss: '10.0%',
     target: 'of 12%',
     color: primary,
   },
-  { name: 'Coppa', task: 'Weigh in · today', loss: '27.4%', target: 'of 35%', color: charcuterie },
+  { name: 'Coppa', task: 'Weigh in · Today, 18:00', loss: '27.4%', target: 'of 35%', color: charcuterie },
   {
     name: 'Washed tomme',
-    task: 'Wash the rind · tomorrow',
+    task: 'Wash the rind · Tomorrow, 18:00',
     loss: '8.2%',
     target: 'of 15%',
     color: primary,
