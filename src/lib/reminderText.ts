@@ -35,3 +35,15 @@ export function formatRepeatText(
   if (endsOn === null) return repeat;
   return t('reminders.repeatUntil', { repeat, date: formatter.formatDate(endsOn, now) });
 }
+
+/** "Last done at 07:12" today, then "Last done yesterday" and "Last done 3 days ago". */
+export function formatLastDoneText(
+  completedAt: IsoDateTime | null,
+  formatter: Formatter,
+  now: Date,
+): string {
+  if (completedAt === null) return t('reminders.notDoneYet');
+  return countCalendarDays(completedAt, now) === 0
+    ? t('reminders.lastDoneAt', { time: formatter.formatTime(completedAt) })
+    : t('reminders.lastDone', { when: formatter.formatDaysAgo(completedAt, now) });
+}

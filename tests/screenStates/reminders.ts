@@ -7,10 +7,10 @@ function getTabUrl(batchId: string) {
   return `/batches/${batchId}?tab=reminders&${SAMPLE}`;
 }
 
-async function scrollDown(page, distance = 330) {
+async function scrollDown(page) {
   await page.getByRole('tab', { name: 'Reminders' }).waitFor();
   await page.mouse.move(195, 400);
-  await page.mouse.wheel(0, distance);
+  await page.mouse.wheel(0, 280);
 }
 
 async function setStandIn(page, name: 'scheduler' | 'calendar', values: object) {

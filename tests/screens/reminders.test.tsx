@@ -108,7 +108,7 @@ describe('Done', () => {
   it('shows the next time and the history, and offers no second Done', async () => {
     await renderTab({ rules: [{}] });
     await pressButton('Done: Turn the wheel');
-    for (const text of ['Tomorrow, 08:00', 'Last done today', 'Today, 18:04']) {
+    for (const text of ['Tomorrow, 08:00', 'Last done at 18:04', 'Today, 18:04']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
     expect(screen.queryByRole('button', { name: /^Done/ })).not.toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('Done', () => {
     await renderTab({ rules: [{}] });
     await pressButton('Back');
     await pressButton('Done: Turn the wheel, Test Cheddar');
-    expect(screen.getByText('Turn the wheel: done. Next: Tomorrow, 08:00')).toBeOnTheScreen();
+    expect(screen.getByText('Done. Next time: Tomorrow, 08:00')).toBeOnTheScreen();
     expect(notificationAsync).toHaveBeenCalledTimes(1);
   });
 });

@@ -29,14 +29,17 @@ export function CalendarCopySwitch(
   }
 
   return (
-    <Card padded={false}>
-      <SwitchRow
-        icon={CalendarPlus}
-        title={t('reminders.form.copyToCalendar')}
-        value={value}
-        onChange={(isEnabled) => void changeValue(isEnabled)}
-      />
+    <>
+      {/* Below the switch, which ends the form, the banner would be out of view on a small phone. */}
       {failure && <CalendarAccessBanner failure={failure} />}
-    </Card>
+      <Card padded={false}>
+        <SwitchRow
+          icon={CalendarPlus}
+          title={t('reminders.form.copyToCalendar')}
+          value={value}
+          onChange={(isEnabled) => void changeValue(isEnabled)}
+        />
+      </Card>
+    </>
   );
 }

@@ -38,7 +38,11 @@ export function DefaultCalendarSetting() {
           subtitle={t('reminders.calendar.defaultSubtitle')}
           onPress={() => void requestAccess()}
         />
-        {failure && <CalendarAccessBanner failure={failure} />}
+        {failure && (
+          <View style={styles.banner}>
+            <CalendarAccessBanner failure={failure} />
+          </View>
+        )}
       </>
     );
   }
@@ -59,4 +63,7 @@ export function DefaultCalendarSetting() {
   );
 }
 
-const styles = StyleSheet.create({ field: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  field: { padding: spacing.lg },
+  banner: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

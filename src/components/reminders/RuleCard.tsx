@@ -8,7 +8,13 @@ import { useTheme } from '@/hooks/useTheme';
 import { countCalendarDays } from '@/lib/dates';
 import { joinParts } from '@/lib/recordText';
 import type { RuleWithHistory } from '@/lib/reminderSchedule';
-import { formatDueText, formatRepeatText, getTaskName, isDue } from '@/lib/reminderText';
+import {
+  formatDueText,
+  formatLastDoneText,
+  formatRepeatText,
+  getTaskName,
+  isDue,
+} from '@/lib/reminderText';
 import { useNow } from '@/state/minute';
 import { useFormatter } from '@/state/settings';
 import { radii, spacing } from '@/theme';
@@ -62,9 +68,6 @@ export function RuleCard({ rule }: { rule: RuleWithHistory }) {
     formatRepeatText(rule, formatter, now),
     active && rule.copyToCalendar && t('reminders.inCalendar'),
   ]);
-  const lastDoneText = lastCompletedAt
-    ? t('reminders.lastDone', { when: formatter.formatDaysAgo(lastCompletedAt, now) })
-    : t('reminders.notDoneYet');
 
   return (
     <Card padded={false}>
@@ -93,7 +96,7 @@ export function RuleCard({ rule }: { rule: RuleWithHistory }) {
             <Text variant="detailStrong">{formatDueText(rule.nextAt, formatter, now)}</Text>
           )}
           <Text variant="detail" color="textSecondary">
-            {lastDoneText}
+            {formatLastDoneText(lastCompletedAt, formatter, now)}
           </Text>
         </View>
         <RuleAction rule={rule} />

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useHaptics } from '@/hooks/useHaptics';
 import { t } from '@/i18n';
 import type { ReminderRule } from '@/lib/model';
-import { getTaskName } from '@/lib/reminderText';
 import type { AppContext } from '@/state/appContext';
 import {
   completeReminders,
@@ -18,10 +17,9 @@ import { getBatchPath } from '../common/navigation';
 import { useAction } from '../common/useAction';
 
 function formatCompletedText(app: AppContext, advancedRule: ReminderRule): string {
-  const task = getTaskName(advancedRule);
-  if (!advancedRule.active) return t('reminders.completed', { task });
+  if (!advancedRule.active) return t('reminders.completed');
   const next = getFormatter(app).formatDayAndTime(advancedRule.nextAt, app.services.clock.now());
-  return t('reminders.completedWithNext', { task, next });
+  return t('reminders.completedWithNext', { next });
 }
 
 /** Done, with its haptic and its Undo toast. A weigh task goes on to Add Reading. */

@@ -86,6 +86,19 @@ describe('queue', () => {
     expect(schedule.mock.calls.map(([rule]) => rule.id)).toEqual([rules[1].id]);
   });
 
+  it('sends as many statements after Done with 300 rules as with 70', async () => {
+    const statementCounts = [];
+    for (const ruleCount of [70, 300]) {
+      const { app, rules, testDatabase, stopSync } = await launchWithRules(ruleCount);
+      testDatabase.statements.length = 0;
+      await completeRuleFixture(app, rules[0].id);
+      await flushTasks();
+      statementCounts.push(testDatabase.statements.length);
+      stopSync();
+    }
+    expect(statementCounts[1]).toBe(statementCounts[0]);
+  });
+
   it('commits Done while a scheduler call is unanswered', async () => {
     const { app, scheduler, rules } = await launchWithRules(1);
     jest.spyOn(scheduler, 'listPending').mockReturnValue(new Promise(() => {}));
