@@ -1,5 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, desc, eq, exists, gte, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, type SQL } from 'drizzle-orm';
 
 import type { WeighInStep } from '@/lib/todayWeighIn';
 
@@ -27,13 +27,13 @@ export function listWeighInBatchIds(db: Db, now: Date): Promise<string[]> {
     .from(reminderRules)
     .where(and(isPendingToday(now), eq(reminderRules.task, 'weigh')));
   const isTakenToday = gte(readings.takenAt, startOfDay(now).toISOString());
-  const weightsOfToday = db
-    .select({ takenAt: readings.takenAt })
+  const weighedBatchIds = db
+    .select({ batchId: readings.batchId })
     .from(readings)
-    .where(and(eq(readings.batchId, batches.id), HAS_WEIGHT, isTakenToday));
+    .where(and(HAS_WEIGHT, isTakenToday));
   return listActiveBatchIds(db, [
     desc(inArray(batches.id, batchIdsWithTask)),
-    exists(weightsOfToday),
+    inArray(batches.id, weighedBatchIds),
   ]);
 }
 

@@ -38,13 +38,14 @@ function selectOccurrences(db: Db, now: Date) {
   // An edit can move a rule back to an occurrence that has a completion.
   const isPendingAgain = sql`(${IS_ACTIVE_RULE} and ${eq(reminderRules.nextAt, occurrenceAt)})`;
   const completedOccurrences = db
-    .select({ ruleId, occurrenceAt, completionId: id, completedAt })
+    .select({ ruleId, task: reminderRules.task, occurrenceAt, completionId: id, completedAt })
     .from(reminderCompletions)
     .innerJoin(reminderRules, eq(reminderRules.id, ruleId))
     .where(and(isCompletedToday, not(isPendingAgain)));
   const occurrences = db
     .select({
       ruleId: sql<string>`${reminderRules.id}`.as('ruleId'),
+      task: reminderRules.task,
       occurrenceAt: sql<IsoDateTime>`${reminderRules.nextAt}`.as('occurrenceAt'),
       completionId: sql<string | null>`null`.as('completionId'),
       completedAt: sql<IsoDateTime | null>`null`.as('completedAt'),
@@ -58,9 +59,8 @@ function selectOccurrences(db: Db, now: Date) {
   return {
     occurrences,
     isLater,
-    isRuleOfOccurrence: eq(reminderRules.id, occurrences.ruleId),
     isInGroup: (group: TaskGroupKey) =>
-      and(eq(reminderRules.task, group.task), eq(isLater, Number(group.isLater))),
+      and(eq(occurrences.task, group.task), eq(isLater, Number(group.isLater))),
   };
 }
 
@@ -79,17 +79,16 @@ export async function hasActiveRule(db: Db): Promise<boolean> {
 
 /** Due groups before later ones, each in the order of TASKS. */
 export async function countTasksByGroup(db: Db, now: Date): Promise<(TaskGroupKey & TaskCounts)[]> {
-  const { occurrences, isLater, isRuleOfOccurrence } = selectOccurrences(db, now);
+  const { occurrences, isLater } = selectOccurrences(db, now);
   const groups = await db
     .select({
-      task: reminderRules.task,
+      task: occurrences.task,
       isLater: sql`${isLater}`.mapWith(Boolean),
       taskCount: count(),
       doneCount: count(occurrences.completionId),
     })
     .from(occurrences)
-    .innerJoin(reminderRules, isRuleOfOccurrence)
-    .groupBy(reminderRules.task, isLater);
+    .groupBy(occurrences.task, isLater);
   return groups.sort(
     (first, second) =>
       Number(first.isLater) - Number(second.isLater) ||
@@ -104,7 +103,7 @@ export function listGroupTasks(
   now: Date,
   limit: number,
 ): Promise<TodayTask[]> {
-  const { occurrences, isRuleOfOccurrence, isInGroup } = selectOccurrences(db, now);
+  const { occurrences, isInGroup } = selectOccurrences(db, now);
   return db
     .select({
       rule: reminderRules,
@@ -115,7 +114,7 @@ export function listGroupTasks(
       lastCompletedAt: LAST_COMPLETED_AT,
     })
     .from(occurrences)
-    .innerJoin(reminderRules, isRuleOfOccurrence)
+    .innerJoin(reminderRules, eq(reminderRules.id, occurrences.ruleId))
     .innerJoin(batches, IS_BATCH_OF_RULE)
     .where(isInGroup(group))
     .orderBy(asc(occurrences.occurrenceAt), batches.name, reminderRules.id)
@@ -123,11 +122,10 @@ export function listGroupTasks(
 }
 
 export function listPendingOccurrences(db: Db, group: TaskGroupKey, now: Date) {
-  const { occurrences, isRuleOfOccurrence, isInGroup } = selectOccurrences(db, now);
+  const { occurrences, isInGroup } = selectOccurrences(db, now);
   return db
     .select({ ruleId: occurrences.ruleId, occurrenceAt: occurrences.occurrenceAt })
     .from(occurrences)
-    .innerJoin(reminderRules, isRuleOfOccurrence)
     .where(and(isInGroup(group), isNull(occurrences.completionId)));
 }
 

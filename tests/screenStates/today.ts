@@ -16,21 +16,34 @@ async function openEmptyLog(page: Page) {
   await page.getByRole('tab', { name: 'Today' }).click();
 }
 
+function dismissToast(page: Page, message: RegExp) {
+  return page.getByRole('status').filter({ hasText: message }).click();
+}
+
 export const todayStates: ScreenState[] = [
   { name: 'today', url: TODAY_URL, expectedText: '4 tasks to go' },
   {
     name: 'today-task-actions',
     url: TODAY_URL,
-    async prepare(page) {
-      await page.getByRole('checkbox', { name: /Farmhouse cheddar/ }).click();
-      await clickButton(page, /^Camembert/);
-    },
+    prepare: (page) => clickButton(page, /^Camembert/),
     expectedText: 'Open batch',
+  },
+  {
+    name: 'today-next-days',
+    url: TODAY_URL,
+    async prepare(page) {
+      await page.getByText('Farmhouse cheddar').first().hover();
+      await page.mouse.wheel(0, 600);
+    },
+    expectedText: 'Thu 14 Jan',
   },
   {
     name: 'today-all-done',
     url: '/today?scenario=large&batchCount=1&plan=pro',
-    prepare: (page) => page.getByRole('checkbox').click(),
+    async prepare(page) {
+      await page.getByRole('checkbox').click();
+      await dismissToast(page, /done/);
+    },
     expectedText: 'All done for today',
   },
   {
@@ -39,6 +52,7 @@ export const todayStates: ScreenState[] = [
     async prepare(page) {
       await clickButton(page, /^Comté 1/);
       await clickButton(page, /^Skip/);
+      await dismissToast(page, /^Skipped/);
     },
     expectedText: 'Nothing due today',
   },
@@ -61,6 +75,7 @@ export const todayStates: ScreenState[] = [
       await clickButton(page, 'Start batch');
       await fillField(page, 'Name', 'First tomme');
       await clickButton(page, 'Start batch');
+      await dismissToast(page, /^Batch started/);
       await clickButton(page, 'Back');
     },
     expectedText: 'No reminders yet',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createBatchFixture } from '../support/fixtures';
 import { pickDate, pressButton, pressByRole, renderApp, typeText } from '../support/renderApp';
@@ -57,6 +57,14 @@ it('remembers the selection after a relaunch', async () => {
   await renderApp(device, '/climate');
 
   expect(screen.getByRole('checkbox', { name: 'Batch 01' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Batch 02' })).not.toBeChecked();
+});
+
+it('toggles a batch on a tap of its name', async () => {
+  await openClimate({ batchCount: 2, rule: { nextAt: '2027-03-01T08:00:00.000Z' } });
+
+  await act(async () => fireEvent.press(screen.getByText('Batch 02')));
+
   expect(screen.getByRole('checkbox', { name: 'Batch 02' })).not.toBeChecked();
 });
 

@@ -1,19 +1,46 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import type { BatchSummary } from '@/lib/batchSummary';
 import type { ClimateFormValues, ClimateInput } from '@/lib/climateInput';
 import { useActiveBatches } from '@/state/batches/batchQueries';
+import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Checkbox } from '@/ui/Checkbox';
 import { Divider } from '@/ui/Divider';
 import { Field } from '@/ui/Field';
 import { IllustrationTile } from '@/ui/illustrations/IllustrationTile';
 import { ListRow } from '@/ui/ListRow';
+import { PressableSurface } from '@/ui/PressableSurface';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { ShowMoreButton } from './ShowMoreButton';
 import { QueryStatus } from '../common/QueryStatus';
 import { type FormFieldProps, useFormField } from '../forms/useFormField';
+
+interface BatchOptionProps {
+  batch: BatchSummary;
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
+}
+
+/** The whole row takes a tap, while a screen reader and a keyboard use its checkbox. */
+function BatchOption({ batch, isSelected, onChange }: BatchOptionProps) {
+  return (
+    <PressableSurface
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!isSelected)}
+    >
+      <ListRow
+        title={batch.name}
+        leading={<IllustrationTile subject={batch.kind} variant={batch.stage} size={36} />}
+        trailing={<Checkbox label={batch.name} isChecked={isSelected} onChange={onChange} />}
+      />
+    </PressableSurface>
+  );
+}
 
 type ClimateBatchFieldProps = FormFieldProps<ClimateFormValues, ClimateInput, string[]> & {
   activeBatchIds: string[];
@@ -36,7 +63,7 @@ export function ClimateBatchField({ activeBatchIds, ...fieldProps }: ClimateBatc
   }
 
   return (
-    <View>
+    <View style={styles.field}>
       <Field isLabelHidden label={title} error={error}>
         <SectionHeader
           title={title}
@@ -48,19 +75,13 @@ export function ClimateBatchField({ activeBatchIds, ...fieldProps }: ClimateBatc
       </Field>
       {query.isSuccess ? (
         <Card padded={false}>
-          {query.data.map(({ id, name, kind, stage }, index) => (
-            <View key={id}>
+          {query.data.map((batch, index) => (
+            <View key={batch.id}>
               {index > 0 && <Divider isInset />}
-              <ListRow
-                title={name}
-                leading={<IllustrationTile subject={kind} variant={stage} size={36} />}
-                trailing={
-                  <Checkbox
-                    label={name}
-                    isChecked={value.includes(id)}
-                    onChange={(isChecked) => selectBatch(id, isChecked)}
-                  />
-                }
+              <BatchOption
+                batch={batch}
+                isSelected={value.includes(batch.id)}
+                onChange={(isSelected) => selectBatch(batch.id, isSelected)}
               />
             </View>
           ))}
@@ -77,3 +98,5 @@ export function ClimateBatchField({ activeBatchIds, ...fieldProps }: ClimateBatc
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });

@@ -58,7 +58,13 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
     },
   });
   const weightText = useWatch({ control: form.control, name: 'weightG' });
-  const weightEntry = useWeightEntry(batch, getUnsavedPosition(loadedAt), weightText);
+  const latestWeighing = batch.weightStatus?.latestWeighing ?? null;
+  const weightEntry = useWeightEntry(
+    batch,
+    getUnsavedPosition(loadedAt),
+    weightText,
+    latestWeighing,
+  );
   const { weightG, previousWeightG } = weightEntry;
   const position = t('today.weighIn.position', { stepNumber: index + 1, stepCount });
 
@@ -110,7 +116,7 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
     >
       <WeighInProgress
         batch={batch}
-        fraction={index / stepCount}
+        fraction={(index + 1) / stepCount}
         onFinishEarly={onFinishEarly}
         isFinishDisabled={saveState.isDirty}
       />

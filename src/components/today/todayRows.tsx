@@ -2,14 +2,13 @@ import { t } from '@/i18n';
 import { getGroupId, getGroupTitle, getTaskKey, type TaskGroup } from '@/lib/todayTasks';
 import type { UpcomingDay } from '@/lib/todayUpcoming';
 import { spacing } from '@/theme';
-import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 
 import { ShowMoreButton } from './ShowMoreButton';
 import { TaskGroupHeader } from './TaskGroupHeader';
 import { TaskRow } from './TaskRow';
-import { UpcomingDayRow } from './UpcomingDayRow';
+import { UpcomingCard } from './UpcomingCard';
 import { createCardRows } from '../common/cardRows';
 import { createSingleRow, type Row } from '../common/RowList';
 
@@ -62,20 +61,5 @@ export function createUpcomingRows(days: UpcomingDay[]): Row[] {
     <SectionHeader title={t('today.upcomingHeading')} />,
     0,
   );
-  if (days.length === 0) {
-    const emptyCard = (
-      <Card>
-        <Text variant="detail" color="textSecondary">
-          {t('today.upcomingEmpty')}
-        </Text>
-      </Card>
-    );
-    return [header, createSingleRow('upcomingEmpty', emptyCard)];
-  }
-  const slices = days.map((day) => ({
-    key: day.date,
-    type: 'upcomingDay',
-    element: <UpcomingDayRow day={day} />,
-  }));
-  return [header, ...createCardRows(slices)];
+  return [header, createSingleRow('upcomingDays', <UpcomingCard days={days} />, 0)];
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,18 +7,20 @@ import type { UpcomingDay } from '@/lib/todayUpcoming';
 import { useNow } from '@/state/minute';
 import { useFormatter } from '@/state/settings';
 import { spacing } from '@/theme';
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
 import { TASK_ICONS } from '../reminders/taskIcons';
 
-export const UpcomingDayRow = memo(function UpcomingDayRow({ day }: { day: UpcomingDay }) {
+function DayRow({ day }: { day: UpcomingDay }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const now = useNow();
   return (
     <View accessible style={styles.row}>
-      <Text variant="heading">{formatDay(day.date, now)}</Text>
+      <Text variant="label">{formatDay(day.date, now)}</Text>
       {day.tasks.map(({ task, customText, batchName, ruleCount }) => (
         <View key={task} style={styles.task}>
           <Icon icon={TASK_ICONS[task]} color="textSecondary" size={18} />
@@ -34,6 +36,25 @@ export const UpcomingDayRow = memo(function UpcomingDayRow({ day }: { day: Upcom
         </View>
       ))}
     </View>
+  );
+}
+
+export const UpcomingCard = memo(function UpcomingCard({ days }: { days: UpcomingDay[] }) {
+  const { t } = useTranslation();
+  return (
+    <Card padded={days.length === 0}>
+      {days.length === 0 && (
+        <Text variant="detail" color="textSecondary">
+          {t('today.upcomingEmpty')}
+        </Text>
+      )}
+      {days.map((day, index) => (
+        <Fragment key={day.date}>
+          {index > 0 && <Divider isInset />}
+          <DayRow day={day} />
+        </Fragment>
+      ))}
+    </Card>
   );
 });
 
