@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { Batch } from '@/lib/model';
 import type { RecordCover } from '@/lib/record/recordModel';
@@ -9,6 +10,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
 const MAX_LARGE_TITLE_LENGTH = 30;
+const MAX_TWO_COLUMN_TEXT_SCALE = 1.2;
 
 interface PaperCoverProps {
   cover: RecordCover;
@@ -17,6 +19,7 @@ interface PaperCoverProps {
 
 export function PaperCover({ cover, batch: { kind, stage } }: PaperCoverProps) {
   const { colors } = useTheme();
+  const figureWidth = useTextScale() > MAX_TWO_COLUMN_TEXT_SCALE ? '100%' : '50%';
   const { title, subtitle, figures, targets } = cover;
   return (
     <View style={styles.cover}>
@@ -39,7 +42,7 @@ export function PaperCover({ cover, batch: { kind, stage } }: PaperCoverProps) {
       >
         <View style={styles.figures}>
           {figures.map(({ label, value, detail }) => (
-            <View key={label} accessible style={styles.figure}>
+            <View key={label} accessible style={[styles.figure, { width: figureWidth }]}>
               <Text variant="caption" color="textSecondary">
                 {label}
               </Text>
@@ -79,6 +82,6 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
+  figure: { paddingRight: spacing.sm },
   target: { gap: spacing.xs },
 });

@@ -17,7 +17,7 @@ import type { ChartViews } from './useRecordExport';
 
 /** Charts must stay mounted for capture, so the preview shortens its lists and does not virtualize. */
 const PREVIEW_ITEM_LIMIT = 12;
-const paperColors = palettes.light;
+const paperColors = { ...palettes.light, surface: PAPER_COLOR };
 
 interface RecordPaperProps {
   source: RecordSource;

@@ -1,6 +1,6 @@
 import type { Batch } from '@/lib/model';
+import type { ChartImages } from '@/lib/record/chartRows';
 import type { RecordGraphics } from '@/lib/record/recordHtml';
-import type { ChartImages } from '@/lib/record/sectionLayout';
 import { palettes } from '@/theme';
 import { ARTWORK_SIZE, type Artwork, artworks } from '@/ui/illustrations/artwork';
 

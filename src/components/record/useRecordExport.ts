@@ -4,8 +4,8 @@ import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { CurveKind } from '@/lib/curves';
+import type { ChartImages } from '@/lib/record/chartRows';
 import type { RecordSource } from '@/lib/record/recordModel';
-import type { ChartImages } from '@/lib/record/sectionLayout';
 import { printRecord, shareRecord, SharingUnavailableError } from '@/state/pdf/recordExport';
 import { useApp } from '@/state/useApp';
 

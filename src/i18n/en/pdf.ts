@@ -51,7 +51,7 @@ export const pdf = {
     date: 'Date',
     day: 'Day',
     loss: 'Loss',
-    change: 'Change',
+    type: 'Type',
     before: 'Before',
     after: 'After',
   },

@@ -39,6 +39,15 @@ it('continues a long text on the next page', () => {
   expect(listPageTexts(pages)).toEqual([['abcdefg'], ['hij']]);
 });
 
+it('ends a page at a paragraph end near its bottom', () => {
+  const rows = [createRow(0, 'abcdefg\nhijk')];
+
+  expect(listPageTexts(paginateSections([{ headerHeight: 0, rows }], OPTIONS))).toEqual([
+    ['abcdefg\n'],
+    ['hijk'],
+  ]);
+});
+
 it('keeps a text of three lines on one page', () => {
   const rows = [createRow(80), createRow(0, 'abc')];
 

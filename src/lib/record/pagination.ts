@@ -41,6 +41,13 @@ function findNextTextLine(lines: string[], startIndex: number): number {
   return index;
 }
 
+/** Ends a page at the end of a paragraph when one is among its last lines. */
+function trimToParagraph(lines: string[]): string[] {
+  const lineCount = lines.findLastIndex((line) => line.endsWith('\n')) + 1;
+  const isNearEnd = lineCount > 0 && lines.length - lineCount <= MIN_LINE_COUNT;
+  return isNearEnd ? lines.slice(0, lineCount) : lines;
+}
+
 /** Distributes the sections over pages. Each page is a list of the section parts on it. */
 export function paginateSections<Section extends LayoutSection>(
   sections: Section[],
@@ -73,9 +80,11 @@ export function paginateSections<Section extends LayoutSection>(
       const minCount = Math.min(remainingCount, MIN_LINE_COUNT);
       const slice = getSlice(section, row.height + minCount * lineHeight);
       const fittingCount = Math.floor((freeHeight - row.height) / lineHeight);
-      const lines = row.lines.slice(lineIndex, lineIndex + Math.max(fittingCount, minCount));
+      const pageLines = row.lines.slice(lineIndex, lineIndex + Math.max(fittingCount, minCount));
+      const lines = pageLines.length < remainingCount ? trimToParagraph(pageLines) : pageLines;
       slice.rows.push({ row, text: lines.join(''), isContinued: lineIndex > 0 });
       freeHeight -= row.height + lines.length * lineHeight;
+      if (lines.length < remainingCount) freeHeight = 0;
       // Empty lines at a page break are dropped; a long run of them would make a blank page.
       lineIndex = findNextTextLine(row.lines, lineIndex + lines.length);
     } while (lineIndex < row.lines.length);

@@ -1,13 +1,14 @@
 import { t } from '@/i18n';
 
 import { joinParts } from '../recordText';
+import type { ChartImages } from './chartRows';
 import { measureCover, renderCover } from './coverLayout';
 import { type Html, markup } from './html';
 import { paginateSections } from './pagination';
 import { getContentSize, type Paper } from './paper';
 import type { BatchRecord } from './recordModel';
 import { createStyleSheet, getBodyHeight, type RecordColors, TEXT_STYLES } from './recordStyles';
-import { type ChartImages, layOutSection } from './sectionLayout';
+import { layOutSection } from './sectionLayout';
 
 /** What the record takes from the design system and the screen. Images are data URIs. */
 export interface RecordGraphics {

@@ -65,7 +65,7 @@ export function createAdjustmentTable(
 ): RecordTable {
   const { formatWeight, formatLoss } = formatter;
   const columns: Column<WeightAdjustment>[] = [
-    [t('pdf.columns.change'), getAdjustmentName],
+    [t('pdf.columns.type'), getAdjustmentName],
     [t('pdf.columns.before'), (row) => formatWeight(row.weightBeforeG)],
     [t('pdf.columns.after'), (row) => formatWeight(row.weightAfterG)],
     [

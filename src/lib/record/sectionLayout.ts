@@ -1,12 +1,11 @@
 import { t } from '@/i18n';
 
-import { createCurveLayout } from '../chartLayout';
-import type { CurveKind } from '../curves';
 import { NO_VALUE } from '../formatter';
+import { type ChartImages, layOutCharts } from './chartRows';
 import { type Html, markup } from './html';
-import type { LayoutRow, LayoutSection } from './pagination';
+import { type HtmlRow, splitIntoRows } from './htmlRows';
+import type { LayoutSection } from './pagination';
 import type {
-  RecordChart,
   RecordEntry,
   RecordFact,
   RecordSection,
@@ -18,13 +17,6 @@ import { measureHeight, splitLines } from './textLines';
 
 // Each function gives the height of a row beside the markup that it describes.
 
-/** PNG data URIs. */
-export type ChartImages = Partial<Record<CurveKind, string>>;
-
-interface HtmlRow extends LayoutRow {
-  render(text: string, isContinued: boolean): Html;
-}
-
 interface HtmlSection extends LayoutSection {
   rows: HtmlRow[];
   render(rows: Html[], isContinued: boolean): Html;
@@ -35,17 +27,9 @@ const HEADING_HEIGHT = SIZES.sectionGap + headingStyle.lineHeight;
 const CELL_INSET = 2 * SIZES.cellPadding;
 const TABLE_HEADER_HEIGHT = SIZES.itemGap + small.lineHeight + CELL_INSET + SIZES.rule;
 const FACT_COLUMN_COUNT = 4;
-const CHART_COLUMN_COUNT = 2;
-const SINGLE_CHART_SCALE = 1.5;
 
 function getTitle(title: string, isContinued: boolean): string {
   return isContinued && title ? t('pdf.continued', { title }) : title;
-}
-
-function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
 }
 
 function layOutFactRow(facts: RecordFact[], width: number): HtmlRow {
@@ -74,34 +58,6 @@ function layOutEntry({ heading, text }: RecordEntry, width: number): HtmlRow {
       <p class="body text" dir="auto">${pageText}</p>
     </div>`,
   };
-}
-
-function layOutChart(
-  { curve, range }: RecordChart,
-  images: ChartImages,
-  width: number,
-  scale: number,
-) {
-  const imageUri = images[curve.kind];
-  if (!imageUri) throw new Error(`chartImages has no image of the ${curve.kind} curve`);
-  const imageHeight = createCurveLayout(curve, width).height * scale;
-  return {
-    height: SIZES.chartGap + body.lineHeight + imageHeight,
-    figure: markup`<figure>
-      <figcaption class="body"><b>${curve.title}</b> <span class="muted">${range}</span></figcaption>
-      <img alt="" src="${imageUri}" height="${imageHeight}">
-    </figure>`,
-  };
-}
-
-function layOutCharts(charts: RecordChart[], images: ChartImages, width: number): HtmlRow[] {
-  const scale = charts.length === 1 ? SINGLE_CHART_SCALE : 1;
-  const layouts = charts.map((chart) => layOutChart(chart, images, width, scale));
-  return splitIntoRows(layouts, CHART_COLUMN_COUNT).map((row) => ({
-    height: Math.max(...row.map(({ height }) => height)),
-    lines: [],
-    render: () => markup`<div class="columns">${row.map(({ figure }) => figure)}</div>`,
-  }));
 }
 
 function layOutTableRow({ date, values, note }: RecordTableRow, width: number): HtmlRow {
