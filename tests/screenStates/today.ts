@@ -42,7 +42,7 @@ export const todayStates: ScreenState[] = [
     url: '/today?scenario=large&batchCount=1&plan=pro',
     async prepare(page) {
       await page.getByRole('checkbox').click();
-      await dismissToast(page, /done/);
+      await dismissToast(page, /^Done/);
     },
     expectedText: 'All done for today',
   },
