@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { SqlConnection } from '@/lib/sqlConnection';
 import { systemClock } from '@/services/clock';
 import { getDeviceLocale } from '@/services/deviceLocale';
 import { createKeyValueStore } from '@/services/keyValueStore';
@@ -18,6 +19,19 @@ function takeScenarioFromUrl() {
   return scenario;
 }
 
+/** The benchmark reads the count from `window.rindbookCounters`. */
+function countQueries(connection: SqlConnection): SqlConnection {
+  const counters = { queryCount: 0 };
+  Object.assign(window, { rindbookCounters: counters });
+  return {
+    ...connection,
+    query(statement, parameters) {
+      counters.queryCount += 1;
+      return connection.query(statement, parameters);
+    },
+  };
+}
+
 export function createBrowserServices(): Services {
   const services = createDevServices(
     {
@@ -31,5 +45,8 @@ export function createBrowserServices(): Services {
   );
   // Browser tests and the console control the stand-ins through this global.
   Object.assign(window, { rindbookServices: services });
-  return services;
+  return {
+    ...services,
+    connectDatabase: async () => countQueries(await services.connectDatabase()),
+  };
 }

@@ -120,6 +120,8 @@ export interface ReminderTemplate {
   /** Days from the start date of the batch to the first occurrence. */
   offsetDays: number;
   repeatDays: number | null;
+  /** Days from the start date to the last day. Absent when the reminder has no last day. */
+  endOffsetDays?: number;
 }
 
 export interface Recipe {

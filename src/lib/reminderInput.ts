@@ -43,12 +43,17 @@ const taskFieldsSchema = z
     error: t('reminders.validation.customTextRequired'),
   });
 
-export const reminderTemplateSchema = taskFieldsSchema.safeExtend({
-  offsetDays: createIntegerRangeSchema(
-    OFFSET_RANGE_DAYS,
-    t('reminders.validation.offsetRange', OFFSET_RANGE_DAYS),
-  ),
-});
+const offsetSchema = createIntegerRangeSchema(
+  OFFSET_RANGE_DAYS,
+  t('reminders.validation.offsetRange', OFFSET_RANGE_DAYS),
+);
+
+export const reminderTemplateSchema = taskFieldsSchema
+  .safeExtend({ offsetDays: offsetSchema, endOffsetDays: offsetSchema.optional() })
+  .refine(({ offsetDays, endOffsetDays = offsetDays }) => endOffsetDays >= offsetDays, {
+    path: ['endOffsetDays'],
+    error: t('reminders.validation.endOffsetBeforeStart'),
+  });
 
 export const reminderSchema = taskFieldsSchema
   .safeExtend({
@@ -82,7 +87,11 @@ function parseTaskFormValues(values: TaskFormValues, locale: DeviceLocale): Task
 }
 
 export function toTemplateFormValues(template: ReminderTemplate, locale: DeviceLocale) {
-  return { ...toTaskFormValues(template), offsetDays: toNumberText(template.offsetDays, locale) };
+  return {
+    ...toTaskFormValues(template),
+    offsetDays: toNumberText(template.offsetDays, locale),
+    endOffsetDays: toNumberText(template.endOffsetDays ?? null, locale),
+  };
 }
 
 type TemplateFormValues = ReturnType<typeof toTemplateFormValues>;
@@ -92,9 +101,11 @@ export function parseTemplateFormValues(
   values: TemplateFormValues,
   locale: DeviceLocale,
 ): ReminderTemplate {
+  const endOffsetDays = values.isRepeating ? parseNumberText(values.endOffsetDays, locale) : null;
   return {
     ...parseTaskFormValues(values, locale),
     offsetDays: parseNumberText(values.offsetDays, locale) ?? NaN,
+    ...(endOffsetDays !== null && { endOffsetDays }),
   };
 }
 

@@ -26,6 +26,7 @@ export interface AppContext {
   lockStore: StoreApi<{ isLocked: boolean }>;
   toastStore: StoreApi<{ toast: ToastRequest | null }>;
   reminderSyncStore: StoreApi<ReminderSyncState>;
+  widgetSyncStore: StoreApi<{ hasFailure: boolean }>;
   writeListeners: Set<WriteListener>;
 }
 
@@ -70,6 +71,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       lockStore: createStore(() => ({ isLocked: settings.appLockEnabled })),
       toastStore: createStore<{ toast: ToastRequest | null }>(() => ({ toast: null })),
       reminderSyncStore: createReminderSyncStore(),
+      widgetSyncStore: createStore<{ hasFailure: boolean }>(() => ({ hasFailure: false })),
       writeListeners: new Set(),
     };
   } catch (error) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { getBoxShadow, OUTLINE_WIDTH, radii } from '@/theme';
+import { OUTLINE_WIDTH, radii, shadowOffsets } from '@/theme';
 
 import { Divider } from './Divider';
 
@@ -10,6 +10,18 @@ interface CardRowProps {
   isFirst: boolean;
   isLast: boolean;
   children: ReactNode;
+}
+
+/**
+ * The part of the card's shadow beside one slice. It must not reach another slice, because
+ * recycled rows are drawn in any order. The spread moves the top and bottom edges separately.
+ */
+function getShadowGeometry(isFirst: boolean, isLast: boolean): string {
+  const offset = shadowOffsets.card;
+  const topShift = isFirst ? offset : 0;
+  const bottomShift = isLast ? offset : 0;
+  const spread = (bottomShift - topShift) / 2;
+  return `${offset - spread}px ${(topShift + bottomShift) / 2}px 0px ${spread}px`;
 }
 
 /** One unpadded slice of a card, so that the rows of a virtualized list read as a single card. */
@@ -24,7 +36,7 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps) {
         {
           backgroundColor: colors.surface,
           borderColor: colors.outline,
-          boxShadow: getBoxShadow(colors, 'card'),
+          boxShadow: `${getShadowGeometry(isFirst, isLast)} ${colors.cardShadow}`,
         },
       ]}
     >

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

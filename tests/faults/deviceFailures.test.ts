@@ -10,7 +10,7 @@ import { settleBackgroundTasks } from '../support/time';
 
 const isSchedulerFailureShown = (app) => app.reminderSyncStore.getState().hasSchedulerFailure;
 const isCalendarFailureShown = (app) => app.reminderSyncStore.getState().calendarFailure !== null;
-const isWidgetFailureShown = (app) => /widget/.test(app.toastStore.getState().toast?.message);
+const isWidgetFailureShown = (app) => app.widgetSyncStore.getState().hasFailure;
 
 /** Writes that between them need every call of the scheduler, the calendar and the widgets. */
 async function runWritesWithFailure(serviceName: string, methodName: string) {

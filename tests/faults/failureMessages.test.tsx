@@ -34,3 +34,12 @@ it.each([
   expect(screen.getByText(/could not be saved, so nothing has changed/)).toBeOnTheScreen();
   expect(screen).toHavePathname(url.split('?')[0]);
 });
+
+it('tells the user on Batches when the widgets cannot be updated', async () => {
+  const { device } = await createSampleApp();
+  device.widgets.outcome = 'reject';
+
+  await renderApp(device);
+
+  expect(screen.getByText(/the widgets could not be updated/)).toBeOnTheScreen();
+});

@@ -158,7 +158,7 @@ describe('a batch as a template', () => {
     const testApp = await createTestApp({ plan: 'pro' });
     const overrides = { targetLossPct: 12, notes: 'Pressed overnight.', initialWeightG: 2000 };
     const { id } = await createBatchFixture(testApp.app, overrides);
-    await createRuleFixture(testApp.app, id, { task: 'turn', repeatDays: 2 });
+    await createRuleFixture(testApp.app, id, { task: 'turn', repeatDays: 2, endsOn: '2027-01-21' });
     await renderApp(testApp.device, `/batches/${id}`);
     await pressButton('Batch menu');
     return testApp;
@@ -177,6 +177,15 @@ describe('a batch as a template', () => {
       body: 'Pressed overnight.',
     });
     expect(JSON.parse(recipe.defaultReminders)).toMatchObject([{ task: 'turn', repeatDays: 2 }]);
+  });
+
+  it('carries the last day of a rule over as the same day of the new batch', async () => {
+    const { testDatabase } = await openBatchMenu();
+
+    await pressButton('Make again');
+    await pressButton('Start batch');
+
+    expect(testDatabase.listRows('reminderRules')[1].endsOn).toBe('2027-03-03');
   });
 
   it('starts again today, without its weight', async () => {

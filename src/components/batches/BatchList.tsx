@@ -21,6 +21,7 @@ import { FinishedSectionToggle } from './FinishedSectionToggle';
 import { QueryStatus } from '../common/QueryStatus';
 import { createSingleRow, type Row, RowList } from '../common/RowList';
 import { PermissionBanner } from '../reminders/PermissionBanner';
+import { WidgetFailureBanner } from '../widgets/WidgetFailureBanner';
 
 function NoActiveBatches({ isFirstUse, onStart }: { isFirstUse: boolean; onStart: () => void }) {
   const { t } = useTranslation();
@@ -62,7 +63,10 @@ export function BatchList({ onStartBatch }: { onStartBatch: () => void }) {
   const activeBatches = active.query.data ?? [];
   const featuredBatch = featuredQuery.data;
   const finishedCount = countsQuery.data?.finished ?? 0;
-  const rows: Row[] = [createSingleRow('banner', <PermissionBanner />, 0)];
+  const rows: Row[] = [
+    createSingleRow('reminderBanner', <PermissionBanner />, 0),
+    createSingleRow('widgetBanner', <WidgetFailureBanner />, 0),
+  ];
 
   if (activeBatches.length === 0) {
     const emptyState = <NoActiveBatches isFirstUse={finishedCount === 0} onStart={onStartBatch} />;

@@ -62,12 +62,22 @@ export function DefaultRemindersField({ control }: DefaultRemindersFieldProps) {
                 name={`${path}.offsetDays`}
                 inputMode="numeric"
                 label={t('recipes.form.offset')}
+                hint={t('recipes.form.offsetHint')}
               />
               <FormRepeatFields
                 control={control}
                 isRepeatingName={`${path}.isRepeating`}
                 repeatDaysName={`${path}.repeatDays`}
-              />
+                childNames={[`${path}.endOffsetDays`]}
+              >
+                <FormNumberField
+                  control={control}
+                  name={`${path}.endOffsetDays`}
+                  inputMode="numeric"
+                  label={t('recipes.form.endOffset')}
+                  hint={t('recipes.form.endOffsetHint')}
+                />
+              </FormRepeatFields>
             </Card>
           );
         })}

@@ -47,6 +47,7 @@ export const pdf = {
   reminderOnce: '{{task}}: on day {{day}}',
   reminderRepeat_one: '{{task}}: every day from day {{day}}',
   reminderRepeat_other: '{{task}}: every {{count}} days from day {{day}}',
+  reminderUntil: '{{schedule}} to day {{day}}',
   columns: {
     date: 'Date',
     day: 'Day',

@@ -21,7 +21,10 @@ export const recipes = {
     reminder: 'Reminder {{number}}',
     addReminder: 'Add reminder',
     removeReminder: 'Remove reminder {{number}}',
-    offset: 'Days after the start',
+    offset: 'First on day',
+    offsetHint: 'The start date is day 0',
+    endOffset: 'Last on day',
+    endOffsetHint: 'Optional. Otherwise it runs until the batch is finished',
   },
   template: {
     label: 'Recipe template',

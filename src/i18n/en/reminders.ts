@@ -59,7 +59,8 @@ export const reminders = {
   validation: {
     customTextRequired: 'Say what needs doing',
     repeatRange: 'Repeat every {{min}}–{{max}} whole days',
-    offsetRange: 'Start after {{min}}–{{max}} whole days',
+    offsetRange: 'Enter {{min}}–{{max}} whole days',
+    endOffsetBeforeStart: 'The last day cannot be before the first',
     endsBeforeStart: 'The last day cannot be before the reminder is next due',
     batchFinished: 'This batch is finished. Reopen it to use reminders',
   },

@@ -24,5 +24,7 @@ export const widgets = {
       'If it shows fewer batches than you expect, touch and hold it and make it taller.',
     ],
   },
+  publishFailed:
+    'Your log is saved, but the widgets could not be updated. Rindbook will try again.',
   lockNote: 'Widgets stay visible while app lock is on.',
 } as const;

@@ -28,9 +28,12 @@ function listTastingEntries({ rating, tastingNote }: Batch): RecordEntry[] {
 
 function formatReminderTemplate(template: ReminderTemplate): string {
   const values = { task: getTaskName(template), day: template.offsetDays };
-  return template.repeatDays === null
-    ? t('pdf.reminderOnce', values)
-    : t('pdf.reminderRepeat', { ...values, count: template.repeatDays });
+  const { repeatDays, endOffsetDays } = template;
+  if (repeatDays === null) return t('pdf.reminderOnce', values);
+  const schedule = t('pdf.reminderRepeat', { ...values, count: repeatDays });
+  return endOffsetDays === undefined
+    ? schedule
+    : t('pdf.reminderUntil', { schedule, day: endOffsetDays });
 }
 
 function listRecipeEntries(recipe: Recipe, formatter: Formatter): RecordEntry[] {

@@ -5,7 +5,7 @@ import { insertRule, listBatchRules, updateRuleRow } from '@/db/reminderRules';
 import { countCalendarDays, toDate, toLocalDate } from '@/lib/dates';
 import type { Batch, ReminderTemplate } from '@/lib/model';
 import { DEFAULT_TIME_OF_DAY, OFFSET_RANGE_DAYS } from '@/lib/reminderInput';
-import { createOccurrence, findOccurrenceAfter, getStartOccurrence } from '@/lib/reminderSchedule';
+import { createOccurrence, getStartOccurrence } from '@/lib/reminderSchedule';
 
 import { updateRuleAndResetEvent } from './ruleWrites';
 import type { AppContext } from '../appContext';
@@ -19,17 +19,18 @@ export async function insertRulesFromTemplates(
   templates: ReminderTemplate[],
 ): Promise<void> {
   const { clock, createId } = app.services;
-  for (const { task, customText, offsetDays, repeatDays } of templates) {
-    const firstDate = toLocalDate(addDays(toDate(batch.startedAt), offsetDays));
+  const getDate = (offsetDays: number) => toLocalDate(addDays(toDate(batch.startedAt), offsetDays));
+  for (const { task, customText, offsetDays, repeatDays, endOffsetDays } of templates) {
     const schedule = {
-      nextAt: createOccurrence(firstDate, DEFAULT_TIME_OF_DAY).toISOString(),
+      nextAt: createOccurrence(getDate(offsetDays), DEFAULT_TIME_OF_DAY).toISOString(),
       timeOfDay: DEFAULT_TIME_OF_DAY,
       repeatDays,
-      endsOn: null,
+      endsOn: endOffsetDays === undefined ? null : getDate(endOffsetDays),
     };
+    const startOccurrence = getStartOccurrence(schedule, clock.now());
     await insertRule(db, {
       ...schedule,
-      nextAt: findOccurrenceAfter(schedule, clock.now())?.toISOString() ?? schedule.nextAt,
+      nextAt: startOccurrence?.toISOString() ?? schedule.nextAt,
       id: createId(),
       batchId: batch.id,
       task,
@@ -37,7 +38,7 @@ export async function insertRulesFromTemplates(
       copyToCalendar: false,
       notificationId: null,
       calendarEventId: null,
-      active: true,
+      active: startOccurrence !== null,
       isPaused: false,
     });
   }
@@ -79,11 +80,17 @@ export async function resumeBatchRules(db: Db, batchId: string, now: Date): Prom
 /** Every rule of the batch, dated from its first completed occurrence or else its next one. */
 export async function listReminderTemplates(db: Db, batch: Batch): Promise<ReminderTemplate[]> {
   const rules = await listBatchRules(db, batch.id);
+  function getOffsetDays(date: string) {
+    const dayCount = countCalendarDays(batch.startedAt, date);
+    return Math.min(Math.max(dayCount, OFFSET_RANGE_DAYS.min), OFFSET_RANGE_DAYS.max);
+  }
   return rules
-    .map(({ task, customText, repeatDays, firstOccurrenceAt, nextAt }) => {
-      const dayCount = countCalendarDays(batch.startedAt, firstOccurrenceAt ?? nextAt);
-      const offsetDays = Math.min(Math.max(dayCount, OFFSET_RANGE_DAYS.min), OFFSET_RANGE_DAYS.max);
-      return { task, customText, offsetDays, repeatDays };
-    })
+    .map(({ task, customText, repeatDays, firstOccurrenceAt, nextAt, endsOn }) => ({
+      task,
+      customText,
+      repeatDays,
+      offsetDays: getOffsetDays(firstOccurrenceAt ?? nextAt),
+      ...(endsOn !== null && { endOffsetDays: getOffsetDays(endsOn) }),
+    }))
     .sort((first, second) => first.offsetDays - second.offsetDays);
 }

@@ -19,8 +19,14 @@ async function publishSnapshot(app: AppContext): Promise<void> {
 /** Keeps the widgets equal to the log. Returns the function that stops it. */
 export function startWidgetSync(app: AppContext): () => void {
   const runPublication = createSerialTask(() => publishSnapshot(app));
+
   // After a failure the widgets keep their last snapshot until the next change or foreground.
-  const requestPublication = () => void runPublication().catch(() => undefined);
+  function requestPublication() {
+    runPublication().then(
+      () => app.widgetSyncStore.setState({ hasFailure: false }),
+      () => app.widgetSyncStore.setState({ hasFailure: true }),
+    );
+  }
 
   requestPublication();
   const unsubscribeFunctions = [
