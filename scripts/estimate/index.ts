@@ -9,7 +9,7 @@ import {
   TUNING_FAMILIES,
 } from './syntheticLogs';
 
-// The constants of the estimate come from seed 1 of TUNING_FAMILIES, so no row here uses that seed.
+// The fit was tuned on seed 1 of TUNING_FAMILIES, so no row here uses that seed.
 const FIRST_SEED = 101;
 const CASES_PER_FAMILY = 2000;
 
@@ -33,5 +33,6 @@ const syntheticSets = [...TUNING_FAMILIES, ...HELD_OUT_FAMILIES].map((family, in
 console.table({
   ...Object.fromEntries(syntheticSets.map(({ label, cases }) => [label, createRow(cases)])),
   'synthetic, all': createRow(syntheticSets.flatMap(({ cases }) => cases)),
-  published: createRow(createPublishedCases()),
+  'published, last weight as target': createRow(createPublishedCases('last')),
+  'published, each weight as target': createRow(createPublishedCases('each')),
 });

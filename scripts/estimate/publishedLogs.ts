@@ -1,4 +1,4 @@
-import type { LossPoint } from '@/lib/targetEstimate';
+import { type LossPoint, MIN_ESTIMATE_POINT_COUNT } from '@/lib/targetEstimate';
 import { calculateLossPct } from '@/lib/weightLoss';
 
 import type { EstimateCase } from './syntheticLogs';
@@ -20,17 +20,21 @@ function toLossPoints({ points, coating }: (typeof weightLogs.logs)[number]): Lo
 }
 
 /**
- * Cuts each published log after its third, fourth, … weight. The target is the last loss of the
- * log, so the true day is a measured one. A log with fewer than four such weights gives no case.
+ * Cuts each published log after its third, fourth, … weight. The target is the loss of a later
+ * weighing, so the true day is a measured one: the last of the log, or each later one in turn.
  */
-export function createPublishedCases(): EstimateCase[] {
+export function createPublishedCases(targets: 'last' | 'each'): EstimateCase[] {
   return weightLogs.logs.map(toLossPoints).flatMap((points) => {
-    const last = points.at(-1);
-    if (!last) return [];
-    return points.slice(3).map((_, index) => ({
-      points: points.slice(0, 3 + index),
-      targetLossPct: last.lossPct,
-      trueDay: last.day,
-    }));
+    const cases: EstimateCase[] = [];
+    points.forEach(({ day, lossPct }, targetIndex) => {
+      const isFirstCrossing = points
+        .slice(0, targetIndex)
+        .every((point) => point.lossPct < lossPct);
+      if (!isFirstCrossing || (targets === 'last' && targetIndex < points.length - 1)) return;
+      for (let pointCount = MIN_ESTIMATE_POINT_COUNT; pointCount <= targetIndex; pointCount++) {
+        cases.push({ points: points.slice(0, pointCount), targetLossPct: lossPct, trueDay: day });
+      }
+    });
+    return cases;
   });
 }

@@ -33,24 +33,27 @@ export interface ChartLayout {
 }
 
 export const CHART_FONT_SIZE = 12;
-/** The widest digit of the figure typeface, since SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = CHART_FONT_SIZE * 0.65;
-const MARGINS = { top: 20, right: 7, bottom: 26, labelGap: 10 };
+const MARGINS = { top: 20, right: 7, bottom: 26, labelGap: 13 };
 const YEAR_LABEL_MIN_DAYS = 300;
 /** A distant band runs off the chart, so that the readings keep a quarter of its width. */
 const MAX_AXIS_EXTENSION = 4;
 
 const AXIS_OPTIONS = {
   loss: { height: 216, tickCount: 4, minSpan: 2, limits: [0, 100] },
-  temperature: { height: 124, tickCount: 2, minSpan: 2, limits: [-Infinity, Infinity] },
+  temperature: { height: 124, tickCount: 2, minSpan: 1, limits: [-Infinity, Infinity] },
   humidity: {
     height: 124,
     tickCount: 2,
-    minSpan: 4,
+    minSpan: 2,
     limits: [HUMIDITY_RANGE_PCT.min, HUMIDITY_RANGE_PCT.max],
   },
   ph: { height: 124, tickCount: 2, minSpan: 0.2, limits: [PH_RANGE.min, PH_RANGE.max] },
 } satisfies Record<CurveKind, Record<string, number | Interval>>;
+
+/** From the widest digit of the figure typeface. SVG text cannot be measured before it is drawn. */
+export function estimateTextWidth(text: string): number {
+  return Math.ceil(text.length * CHART_FONT_SIZE * 0.65);
+}
 
 interface LayoutOptions {
   kind: CurveKind;
@@ -69,7 +72,7 @@ interface LayoutOptions {
 function placeXLabels(labels: AxisLabel[], { area }: Projection): AnchoredLabel[] {
   const placedLabels: (AnchoredLabel & { extent: Interval })[] = [];
   for (const label of [...labels.slice(0, 1), ...labels.slice(1).reverse()]) {
-    const halfWidth = (label.text.length * CHARACTER_WIDTH) / 2;
+    const halfWidth = estimateTextWidth(label.text) / 2;
     const center = Math.min(
       Math.max(label.position, area.left + halfWidth),
       area.right - halfWidth,
@@ -99,10 +102,10 @@ export function createChartLayout(options: LayoutOptions): ChartLayout {
   const referenceValues = kind === 'loss' ? [0, target ?? 0] : [];
   const axis = createValueAxis([...points.map(({ y }) => y), ...referenceValues], axisOptions);
   const unitSuffix = { loss: '%', temperature: '°', humidity: '%', ph: '' }[kind];
-  const formatY = (y: number) => formatter.formatNumber(y, 2) + unitSuffix;
-  const labelLength = Math.max(3, ...axis.ticks.map((tick) => formatY(tick).length));
+  const formatY = (y: number) => formatter.formatNumber(y, 2, kind === 'ph' ? 1 : 0) + unitSuffix;
+  const labelWidth = Math.max(...axis.ticks.map((tick) => estimateTextWidth(formatY(tick))));
   const projection = createProjection(xDomain, axis.domain, {
-    left: Math.ceil(labelLength * CHARACTER_WIDTH) + MARGINS.labelGap,
+    left: labelWidth + MARGINS.labelGap,
     right: width - MARGINS.right,
     top: target === null ? CHART_FONT_SIZE : MARGINS.top,
     bottom: height - MARGINS.bottom,

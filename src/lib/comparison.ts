@@ -1,7 +1,5 @@
 import { scaleLinear } from 'd3-scale';
 
-import { t } from '@/i18n';
-
 import type { BatchSummary } from './batchSummary';
 import { type ChartPoint, getExtent } from './chartGeometry';
 import { type ChartLayout, createChartLayout } from './chartLayout';
@@ -13,7 +11,7 @@ export const MAX_COMPARED_BATCH_COUNT = 3;
 
 /** The shortest axis whose ticks are all whole days. */
 const MIN_AXIS_DAYS = 4;
-const DAY_TICK_COUNT = 3;
+const DAY_TICK_COUNT = 4;
 
 export interface LossSeries {
   batchId: string;
@@ -60,6 +58,6 @@ export function createComparisonLayout(
     points,
     xDomain: [0, lastDay],
     xTicks: scaleLinear().domain([0, lastDay]).ticks(DAY_TICK_COUNT),
-    formatX: (day) => t('curves.compare.day', { day }),
+    formatX: (day) => options.formatter.formatNumber(day, 0),
   });
 }

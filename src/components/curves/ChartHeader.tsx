@@ -5,7 +5,7 @@ import { Text } from '@/ui/Text';
 
 interface ChartHeaderProps {
   title: string;
-  caption: string;
+  caption?: string;
   value?: string;
 }
 
@@ -18,9 +18,11 @@ export function ChartHeader({ title, caption, value }: ChartHeaderProps) {
         </Text>
         {value !== undefined && <Text variant="figure">{value}</Text>}
       </View>
-      <Text variant="caption" color="textSecondary">
-        {caption}
-      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

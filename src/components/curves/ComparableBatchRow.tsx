@@ -11,7 +11,6 @@ interface ComparableBatchRowProps {
   batch: BatchSummary;
   hasSameRecipe: boolean;
   isSelected: boolean;
-  disabled: boolean;
   onToggle: () => void;
 }
 
@@ -19,7 +18,6 @@ export function ComparableBatchRow({
   batch,
   hasSameRecipe,
   isSelected,
-  disabled,
   onToggle,
 }: ComparableBatchRowProps) {
   const { t } = useTranslation();
@@ -32,16 +30,9 @@ export function ComparableBatchRow({
         formatter.formatDate(batch.startedAt),
       ])}
       leading={<IllustrationTile subject={batch.kind} variant={batch.stage} size={40} />}
-      onPress={disabled ? undefined : onToggle}
+      onPress={onToggle}
       isTrailingInteractive
-      trailing={
-        <Checkbox
-          label={batch.name}
-          isChecked={isSelected}
-          disabled={disabled}
-          onChange={onToggle}
-        />
-      }
+      trailing={<Checkbox label={batch.name} isChecked={isSelected} onChange={onToggle} />}
     />
   );
 }

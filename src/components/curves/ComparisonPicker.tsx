@@ -6,6 +6,8 @@ import { useHaptics } from '@/hooks/useHaptics';
 import type { BatchSummary } from '@/lib/batchSummary';
 import { EMPTY_SLOTS, MAX_COMPARED_BATCH_COUNT, toggleSlot } from '@/lib/comparison';
 import { useComparableBatches, useLossSeries } from '@/state/curves/curveQueries';
+import { showToast } from '@/state/toast';
+import { useApp } from '@/state/useApp';
 import { spacing } from '@/theme';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -20,15 +22,20 @@ import { createSingleRow, type Row, RowList } from '../common/RowList';
 /** The chart of `batch` and the chosen batches, above the paged list to choose them from. */
 export function ComparisonPicker({ batch }: { batch: BatchSummary }) {
   const { t } = useTranslation();
+  const app = useApp();
   const { playSelection } = useHaptics();
   const [slots, setSlots] = useState(EMPTY_SLOTS);
   const [searchText, setSearchText] = useState('');
   const seriesQuery = useLossSeries([batch.id, ...slots]);
   const { query: batchesQuery, loadMore } = useComparableBatches(batch, searchText);
   const isSearching = searchText.trim() !== '';
-  const isFull = !slots.includes(null);
 
   function toggleBatch(batchId: string) {
+    if (!slots.includes(null) && !slots.includes(batchId)) {
+      const message = t('curves.compare.limitReached', { count: MAX_COMPARED_BATCH_COUNT });
+      showToast(app, { message });
+      return;
+    }
     playSelection();
     setSlots((currentSlots) => toggleSlot(currentSlots, batchId));
     setSearchText('');
@@ -69,7 +76,6 @@ export function ComparisonPicker({ batch }: { batch: BatchSummary }) {
             batch={otherBatch}
             hasSameRecipe={batch.recipeId !== null && otherBatch.recipeId === batch.recipeId}
             isSelected={slots.includes(otherBatch.id)}
-            disabled={isFull && !slots.includes(otherBatch.id)}
             onToggle={() => toggleBatch(otherBatch.id)}
           />
         ),
@@ -77,9 +83,7 @@ export function ComparisonPicker({ batch }: { batch: BatchSummary }) {
     );
   }
 
-  const heading = t(isFull ? 'curves.compare.limitHeading' : 'curves.compare.pickHeading', {
-    count: MAX_COMPARED_BATCH_COUNT,
-  });
+  const heading = t('curves.compare.pickHeading', { count: MAX_COMPARED_BATCH_COUNT });
   return (
     <>
       <View style={styles.search}>

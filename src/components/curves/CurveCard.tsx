@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
 import type { ChartPoint } from '@/lib/chartGeometry';
 import { type Curve, formatCurveValue, hasEnoughPoints } from '@/lib/curves';
 import type { EstimateBand } from '@/lib/forecast';
 import { useNow } from '@/state/minute';
-import { spacing } from '@/theme';
+import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
 
 import { ChartHeader } from './ChartHeader';
 import { TouchableChart } from './TouchableChart';
@@ -22,6 +24,7 @@ interface CurveCardProps {
 /** The header shows the selected point, or the latest one. There a finger does not cover it. */
 export function CurveCard({ curve, band, children }: CurveCardProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const now = useNow();
   const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
   // A write or a change of unit replaces the points, which ends the selection.
@@ -31,8 +34,13 @@ export function CurveCard({ curve, band, children }: CurveCardProps) {
 
   if (!point || !hasEnoughPoints(curve)) {
     return (
-      <Card>
-        <ChartHeader title={curve.title} value={value} caption={t('curves.tooFewReadings')} />
+      <Card style={styles.card}>
+        <ChartHeader title={curve.title} value={value} />
+        <View style={[styles.emptyPlot, { borderColor: colors.divider }]}>
+          <Text variant="detail" color="textSecondary" align="center">
+            {t('curves.tooFewReadings')}
+          </Text>
+        </View>
       </Card>
     );
   }
@@ -56,4 +64,13 @@ export function CurveCard({ curve, band, children }: CurveCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  emptyPlot: {
+    marginTop: spacing.xs,
+    borderRadius: radii.field,
+    borderStyle: 'dashed',
+    borderWidth: OUTLINE_WIDTH,
+    padding: spacing.lg,
+  },
+});

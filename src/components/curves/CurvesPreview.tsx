@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { type Curve, hasEnoughPoints } from '@/lib/curves';
+import { MS_PER_DAY } from '@/lib/dates';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -12,9 +13,15 @@ import { CurveChart } from './CurveChart';
 import { CurvesUpgradeCard } from './CurvesUpgradeCard';
 import { useChartWidth } from './useChartWidth';
 
-const BLUR_INTENSITY = 24;
+const BLUR_INTENSITY = 28;
 /** Keeps Upgrade near the top of the tab, and leaves most of the curve in view. */
 const UPGRADE_CARD_OVERLAP = 84;
+/** The shape behind the blur until the batch has a curve of its own. Its figures are illegible. */
+const ILLUSTRATION = {
+  points: [0, 11, 18, 23, 26, 28].map((y, index) => ({ x: index * MS_PER_DAY, y })),
+  baselineTime: null,
+  target: 30,
+};
 
 function BlurredChart({ curve }: { curve: Curve }) {
   const { colors, isDark } = useTheme();
@@ -41,13 +48,16 @@ function BlurredChart({ curve }: { curve: Curve }) {
   );
 }
 
-/** The free plan's view: the first curve that the batch has, blurred, under the offer. */
+/** The free plan's view: the loss curve, blurred, under the offer. */
 export function CurvesPreview({ curves }: { curves: Curve[] }) {
-  const curve = curves.find(hasEnoughPoints);
-  if (!curve) return <CurvesUpgradeCard />;
+  const lossCurve = curves.find(({ kind }) => kind === 'loss');
   return (
     <View>
-      <BlurredChart curve={curve} />
+      {lossCurve && (
+        <BlurredChart
+          curve={hasEnoughPoints(lossCurve) ? lossCurve : { ...lossCurve, ...ILLUSTRATION }}
+        />
+      )}
       <View style={styles.offer}>
         <CurvesUpgradeCard />
       </View>
