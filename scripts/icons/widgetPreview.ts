@@ -22,7 +22,13 @@ const EXAMPLE_ROWS = [
     target: 'of 12%',
     color: primary,
   },
-  { name: 'Coppa', task: 'Weigh in · Today, 18:00', loss: '27.4%', target: 'of 35%', color: charcuterie },
+  {
+    name: 'Coppa',
+    task: 'Weigh in · Today, 18:00',
+    loss: '27.4%',
+    target: 'of 35%',
+    color: charcuterie,
+  },
   {
     name: 'Washed tomme',
     task: 'Wash the rind · Tomorrow, 18:00',

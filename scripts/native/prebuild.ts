@@ -5,7 +5,7 @@ import { REPOSITORY_ROOT, runExpo } from './expoCli';
 
 const PREBUILD_INPUTS = ['package.json', 'app.config.js', 'assets', 'plugins', 'modules'];
 
-/** Generates ios/ and android/ in a copy of the project, because prebuild also edits package.json. */
+/** Generates ios/ and android/ in a copy of the project, because prebuild can edit package.json. */
 export function prebuildProject(projectRoot: string): void {
   for (const input of PREBUILD_INPUTS) {
     cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectRoot, input), { recursive: true });
