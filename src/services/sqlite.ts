@@ -3,7 +3,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '@/lib/sqlConnection';
 
 export async function connectSqlite(fileName: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(fileName);
+  // Android opens the database again when it recreates the activity. A cached connection would be
+  // shared with the earlier JavaScript object, whose garbage collection destroys it.
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
   return {
     execute: (statements) => database.execAsync(statements),
     // Rows as arrays: row objects would merge the equally named columns of a join.
