@@ -41,6 +41,7 @@ function DialogPicker({ mode, value, uses24HourClock, onChange, onClose }: DateT
         is24Hour: uses24HourClock,
         onValueChange: (_event, dateWithTime) => submitDate(dateWithTime),
         onDismiss: onClose,
+        onError: onClose,
       });
     }
     DateTimePickerAndroid.open({
@@ -48,14 +49,18 @@ function DialogPicker({ mode, value, uses24HourClock, onChange, onClose }: DateT
       value,
       onValueChange: (_event, date) => (mode === 'date' ? submitDate(date) : openTimeDialog(date)),
       onDismiss: onClose,
+      onError: onClose,
     });
   });
 
   useEffect(() => {
     openDialogs();
     return () => {
-      void DateTimePickerAndroid.dismiss('date');
-      void DateTimePickerAndroid.dismiss('time');
+      // Android rejects a dismissal once the activity has stopped or is destroyed.
+      void Promise.allSettled([
+        DateTimePickerAndroid.dismiss('date'),
+        DateTimePickerAndroid.dismiss('time'),
+      ]);
     };
   }, []);
 
