@@ -57,12 +57,14 @@ export function usePagedQuery<Row>(
     keepsPreviousData: true,
     isEnabled,
   });
+  const isFocused = useIsFocused();
   const hasMore = (query.data?.length ?? 0) >= limit;
   return {
     query,
     hasMore,
     loadMore: () => {
-      if (hasMore) setLimit(limit * 2);
+      // A covered list can have no height, and then always reports that its end is reached.
+      if (hasMore && isFocused) setLimit(limit * 2);
     },
   };
 }
