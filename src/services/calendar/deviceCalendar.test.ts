@@ -12,6 +12,7 @@ jest.mock('expo-calendar/legacy', () => ({
   getCalendarsAsync: jest.fn(),
   getDefaultCalendarAsync: jest.fn(),
   getEventAsync: jest.fn(),
+  updateEventAsync: jest.fn(),
 }));
 
 const native = jest.mocked(Calendar);
@@ -85,6 +86,32 @@ describe('createEvent', () => {
       interval: 3,
       endDate: new Date('2027-01-22T07:59:59.999Z'),
     });
+  });
+});
+
+describe('createEvent for a series with endsOn on Android', () => {
+  const SERIES = { ...EVENT, repeatDays: 3, endsOn: '2027-01-21' };
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    native.createEventAsync.mockResolvedValue('42');
+  });
+
+  it('creates the series without an end, then updates startDate and recurrenceRule', async () => {
+    setTimeZone('America/Los_Angeles');
+    const recurrenceRule = { frequency: 'daily', interval: 3 };
+    expect(await calendar.createEvent('home', SERIES)).toBe('42');
+    expect(native.createEventAsync.mock.lastCall[1].recurrenceRule).toEqual(recurrenceRule);
+    expect(native.updateEventAsync).toHaveBeenCalledWith('42', {
+      startDate: new Date(SERIES.nextAt),
+      recurrenceRule: { ...recurrenceRule, endDate: new Date('2027-01-22T07:59:59.999Z') },
+    });
+  });
+
+  it('deletes the series and rejects when the update fails', async () => {
+    native.updateEventAsync.mockRejectedValue(createNativeError('E_EVENT_NOT_SAVED'));
+    await expect(calendar.createEvent('home', SERIES)).rejects.toThrow('E_EVENT_NOT_SAVED');
+    expect(native.deleteEventAsync).toHaveBeenCalledWith('42');
   });
 });
 

@@ -30,22 +30,49 @@ async function listWritableCalendars(): Promise<WritableCalendar[]> {
   }));
 }
 
+/**
+ * On Android, expo-calendar stores DTEND instead of DURATION for a series that is created with an
+ * end, and the calendar provider then takes the first occurrence for the last. An update without
+ * `endDate` keeps DURATION, and its `startDate` makes the provider expand the occurrences again.
+ */
+async function createBoundedAndroidSeries(
+  calendarId: string,
+  details: Partial<Calendar.Event>,
+  recurrenceRule: Calendar.RecurrenceRule,
+): Promise<string> {
+  const { frequency, interval } = recurrenceRule;
+  const eventId = await Calendar.createEventAsync(calendarId, {
+    ...details,
+    recurrenceRule: { frequency, interval },
+  });
+  try {
+    await Calendar.updateEventAsync(eventId, { startDate: details.startDate, recurrenceRule });
+  } catch (error) {
+    await Calendar.deleteEventAsync(eventId);
+    throw error;
+  }
+  return eventId;
+}
+
 function createEvent(calendarId: string, event: CalendarEventInput): Promise<string> {
   const { ruleId, title, nextAt, repeatDays, endsOn } = event;
   const startDate = toDate(nextAt);
-  return Calendar.createEventAsync(calendarId, {
+  const details = {
     title,
     startDate,
     endDate: addMinutes(startDate, EVENT_DURATION_MINUTES),
     notes: t('reminders.calendar.eventNotes', { ruleId }),
-    ...(repeatDays !== null && {
-      recurrenceRule: {
-        frequency: Calendar.Frequency.DAILY,
-        interval: repeatDays,
-        ...(endsOn !== null && { endDate: endOfDay(toDate(endsOn)) }),
-      },
-    }),
-  });
+  };
+  if (repeatDays === null) return Calendar.createEventAsync(calendarId, details);
+
+  const recurrenceRule = {
+    frequency: Calendar.Frequency.DAILY,
+    interval: repeatDays,
+    ...(endsOn !== null && { endDate: endOfDay(toDate(endsOn)) }),
+  };
+  return Platform.OS === 'android' && endsOn !== null
+    ? createBoundedAndroidSeries(calendarId, details, recurrenceRule)
+    : Calendar.createEventAsync(calendarId, { ...details, recurrenceRule });
 }
 
 async function findEvent(eventId: string): Promise<Calendar.Event | null> {
