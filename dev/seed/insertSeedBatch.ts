@@ -51,7 +51,10 @@ async function insertSeedRule(db: Db, batchId: string, rule: SeedRule, now: Date
     const completionDayOffset = dayOffset - count * repeatDays;
     await db.insert(reminderCompletions).values({
       id: `${ruleId}-${count}`,
+      batchId,
       ruleId,
+      task,
+      customText: rule.customText,
       occurrenceAt: getSeedTime(now, completionDayOffset, hour),
       completedAt: getSeedTime(now, completionDayOffset, hour, 12),
     });

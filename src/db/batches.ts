@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import { requireRecord } from '@/lib/errors';
 import type { Batch, IsoDateTime, Stage } from '@/lib/model';
@@ -45,13 +45,22 @@ export async function countBatches(db: Db): Promise<BatchCounts> {
   return { ...counts, active: counts.prep + counts.aging + counts.ready };
 }
 
-/** Returns the `sequence` for a new reading or adjustment of the batch. */
-export async function allocateSequence(db: Db, batchId: string): Promise<number> {
-  const [row] = await db
+/** Returns the `sequence` for a new reading or adjustment of each batch that exists. */
+export function allocateSequences(db: Db, batchIds: string[]) {
+  return db
     .update(batches)
     .set({ lastSequence: sql`${batches.lastSequence} + 1` })
-    .where(eq(batches.id, batchId))
-    .returning({ sequence: batches.lastSequence });
+    .where(inArray(batches.id, batchIds))
+    .returning({
+      batchId: batches.id,
+      sequence: batches.lastSequence,
+      name: batches.name,
+      startedAt: batches.startedAt,
+    });
+}
+
+export async function allocateSequence(db: Db, batchId: string): Promise<number> {
+  const [row] = await allocateSequences(db, [batchId]);
   return requireRecord(row, 'batch', batchId).sequence;
 }
 

@@ -1,9 +1,11 @@
-import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Reading } from '@/lib/model';
+import type { ReadingInput } from '@/lib/readingInput';
 import type { TimelinePosition, Weighing } from '@/lib/weightLoss';
 
 import type { Db } from './database';
+import { selectJsonRows } from './jsonRows';
 import { HAS_WEIGHT, readings } from './schema';
 
 const weighingColumns = {
@@ -70,10 +72,23 @@ export async function insertReading(db: Db, reading: Reading): Promise<void> {
   await db.insert(readings).values(reading);
 }
 
+/** Inserts one reading with the same values for each of `identities`. */
+export async function insertEqualReadings(
+  db: Db,
+  identities: Pick<Reading, 'id' | 'batchId' | 'sequence'>[],
+  { takenAt, tempC, humidityPct, weightG, ph, note }: ReadingInput,
+): Promise<void> {
+  await db.run(sql`insert into "readings"
+      ("id", "batchId", "sequence", "takenAt", "tempC", "humidityPct", "weightG", "ph", "note")
+    select value ->> 'id', value ->> 'batchId', value ->> 'sequence',
+      ${takenAt}, ${tempC}, ${humidityPct}, ${weightG}, ${ph}, ${note}
+    from ${selectJsonRows(identities)}`);
+}
+
 export async function updateReadingRow(db: Db, { id, ...values }: Reading): Promise<void> {
   await db.update(readings).set(values).where(eq(readings.id, id));
 }
 
-export async function deleteReadingRow(db: Db, readingId: string): Promise<void> {
-  await db.delete(readings).where(eq(readings.id, readingId));
+export async function deleteReadingRows(db: Db, readingIds: string[]): Promise<void> {
+  await db.delete(readings).where(inArray(readings.id, readingIds));
 }

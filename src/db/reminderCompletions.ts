@@ -1,40 +1,44 @@
-import { count, desc, eq, getTableColumns } from 'drizzle-orm';
+import { count, desc, eq, inArray, sql } from 'drizzle-orm';
 
-import type { ReminderCompletion, TaskCompletion, TaskCount } from '@/lib/model';
+import type { ReminderCompletion, TaskCount } from '@/lib/model';
 
 import type { Db } from './database';
-import { reminderCompletions, reminderRules } from './schema';
-
-const taskColumns = { task: reminderRules.task, customText: reminderRules.customText };
-const IS_RULE_OF_COMPLETION = eq(reminderRules.id, reminderCompletions.ruleId);
+import { selectJsonRows } from './jsonRows';
+import { reminderCompletions } from './schema';
 
 /** Newest first. */
 export function listBatchCompletions(
   db: Db,
   batchId: string,
   limit: number,
-): Promise<TaskCompletion[]> {
+): Promise<ReminderCompletion[]> {
   return db
-    .select({ ...getTableColumns(reminderCompletions), ...taskColumns })
+    .select()
     .from(reminderCompletions)
-    .innerJoin(reminderRules, IS_RULE_OF_COMPLETION)
-    .where(eq(reminderRules.batchId, batchId))
+    .where(eq(reminderCompletions.batchId, batchId))
     .orderBy(desc(reminderCompletions.completedAt))
     .limit(limit);
 }
 
 export function countCompletionsByTask(db: Db, batchId: string): Promise<TaskCount[]> {
+  const { task, customText } = reminderCompletions;
   return db
-    .select({ ...taskColumns, completionCount: count() })
+    .select({ task, customText, completionCount: count() })
     .from(reminderCompletions)
-    .innerJoin(reminderRules, IS_RULE_OF_COMPLETION)
-    .where(eq(reminderRules.batchId, batchId))
-    .groupBy(reminderRules.task, reminderRules.customText)
+    .where(eq(reminderCompletions.batchId, batchId))
+    .groupBy(task, customText)
     .orderBy(desc(count()));
 }
 
-export function listRuleCompletions(db: Db, ruleId: string): Promise<ReminderCompletion[]> {
-  return db.select().from(reminderCompletions).where(eq(reminderCompletions.ruleId, ruleId));
+export async function listRuleCompletionIds(db: Db, ruleId: string): Promise<string[]> {
+  const { id } = reminderCompletions;
+  const isOfRule = eq(reminderCompletions.ruleId, ruleId);
+  return (await db.select({ id }).from(reminderCompletions).where(isOfRule)).map((row) => row.id);
+}
+
+export async function linkCompletions(db: Db, completionIds: string[], ruleId: string) {
+  const isListed = inArray(reminderCompletions.id, completionIds);
+  await db.update(reminderCompletions).set({ ruleId }).where(isListed);
 }
 
 export async function findCompletion(
@@ -46,10 +50,15 @@ export async function findCompletion(
 }
 
 /** An occurrence that an edit made due again keeps its first completion. */
-export async function insertCompletion(db: Db, completion: ReminderCompletion): Promise<void> {
-  await db.insert(reminderCompletions).values(completion).onConflictDoNothing();
+export async function insertCompletions(db: Db, completions: ReminderCompletion[]): Promise<void> {
+  await db.run(sql`insert into "reminderCompletions"
+      ("id", "batchId", "ruleId", "task", "customText", "occurrenceAt", "completedAt")
+    select value ->> 'id', value ->> 'batchId', value ->> 'ruleId', value ->> 'task',
+      value ->> 'customText', value ->> 'occurrenceAt', value ->> 'completedAt'
+    from ${selectJsonRows(completions)} where true
+    on conflict do nothing`);
 }
 
-export async function deleteCompletionRow(db: Db, completionId: string): Promise<void> {
-  await db.delete(reminderCompletions).where(eq(reminderCompletions.id, completionId));
+export async function deleteCompletionRows(db: Db, completionIds: string[]): Promise<void> {
+  await db.delete(reminderCompletions).where(inArray(reminderCompletions.id, completionIds));
 }

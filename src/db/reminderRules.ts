@@ -1,9 +1,10 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, lte, sql } from 'drizzle-orm';
 
-import type { IsoDateTime, ReminderRule } from '@/lib/model';
+import type { IsoDateTime, ReminderRule, Stage, Task } from '@/lib/model';
 import type { RuleSchedule, RuleWithHistory } from '@/lib/reminderSchedule';
 
 import type { Db } from './database';
+import { selectJsonRows } from './jsonRows';
 import { batches, reminderRules } from './schema';
 
 const ruleColumns = getTableColumns(reminderRules);
@@ -42,11 +43,11 @@ export function listActiveSchedules(db: Db): Promise<ActiveSchedule[]> {
     .where(IS_ACTIVE);
 }
 
-export type NamedRule = ReminderRule & { batchName: string };
+export type NamedRule = ReminderRule & { batchName: string; batchStage: Stage };
 
 function selectNamedRules(db: Db) {
   return db
-    .select({ ...ruleColumns, batchName: batches.name })
+    .select({ ...ruleColumns, batchName: batches.name, batchStage: batches.stage })
     .from(reminderRules)
     .innerJoin(batches, eq(batches.id, reminderRules.batchId));
 }
@@ -60,6 +61,38 @@ export function listRulesWithoutEvent(db: Db): Promise<NamedRule[]> {
   return selectNamedRules(db).where(
     and(IS_ACTIVE, eq(copyToCalendar, true), isNull(calendarEventId)),
   );
+}
+
+export function listDueRules(
+  db: Db,
+  batchIds: string[],
+  task: Task,
+  until: Date,
+): Promise<ReminderRule[]> {
+  return db
+    .select()
+    .from(reminderRules)
+    .where(
+      and(
+        inArray(ruleColumns.batchId, batchIds),
+        IS_ACTIVE,
+        eq(ruleColumns.task, task),
+        lte(ruleColumns.nextAt, until.toISOString()),
+      ),
+    );
+}
+
+/** Stores `nextAt`, `active` and `isPaused` of each rule. */
+export async function updateRuleStates(db: Db, rules: ReminderRule[]): Promise<void> {
+  const states = rules.map(({ id, nextAt, active, isPaused }) => ({
+    id,
+    nextAt,
+    active,
+    isPaused,
+  }));
+  await db.run(sql`update "reminderRules"
+    set "nextAt" = value ->> 'nextAt', "active" = value ->> 'active', "isPaused" = value ->> 'isPaused'
+    from ${selectJsonRows(states)} where "reminderRules"."id" = value ->> 'id'`);
 }
 
 export async function insertRule(db: Db, rule: ReminderRule): Promise<void> {

@@ -228,15 +228,18 @@ export const reminderCompletions = sqliteTable(
   'reminderCompletions',
   {
     id: text().primaryKey(),
-    ruleId: text()
-      .notNull()
-      .references(() => reminderRules.id, { onDelete: 'cascade' }),
+    batchId: createBatchReference(),
+    ruleId: text().references(() => reminderRules.id, { onDelete: 'set null' }),
+    task: text({ enum: TASKS }).notNull(),
+    customText: text(),
     occurrenceAt: text().notNull(),
     completedAt: text().notNull(),
   },
   (table) => [
     uniqueIndex('reminderCompletions_occurrence').on(table.ruleId, table.occurrenceAt),
     index('reminderCompletions_rule').on(table.ruleId, table.completedAt),
+    index('reminderCompletions_batch').on(table.batchId, table.completedAt),
+    createEnumCheck(table.task, TASKS),
     index('reminderCompletions_time').on(table.completedAt),
   ],
 );

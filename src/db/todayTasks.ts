@@ -17,11 +17,11 @@ const IS_ACTIVE_RULE = eq(reminderRules.active, true);
 const IS_BATCH_OF_RULE = eq(batches.id, reminderRules.batchId);
 
 const LAST_COMPLETED_AT = sql<IsoDateTime | null>`(
-  select max((select max("completedAt") from "reminderCompletions" where "ruleId" = "sibling"."id"))
-  from "reminderRules" as "sibling"
-  where "sibling"."batchId" = "reminderRules"."batchId"
-    and "sibling"."task" = "reminderRules"."task"
-    and "sibling"."customText" is "reminderRules"."customText")`;
+  select "completedAt" from "reminderCompletions" as "completion"
+  where "completion"."batchId" = "reminderRules"."batchId"
+    and "completion"."task" = "reminderRules"."task"
+    and "completion"."customText" is "reminderRules"."customText"
+  order by "completedAt" desc limit 1)`;
 
 export function isPendingToday(now: Date): SQL | undefined {
   return and(IS_ACTIVE_RULE, lt(reminderRules.nextAt, getStartOfTomorrow(now).toISOString()));
@@ -38,7 +38,13 @@ function selectOccurrences(db: Db, now: Date) {
   // An edit can move a rule back to an occurrence that has a completion.
   const isPendingAgain = sql`(${IS_ACTIVE_RULE} and ${eq(reminderRules.nextAt, occurrenceAt)})`;
   const completedOccurrences = db
-    .select({ ruleId, task: reminderRules.task, occurrenceAt, completionId: id, completedAt })
+    .select({
+      ruleId: reminderRules.id,
+      task: reminderRules.task,
+      occurrenceAt,
+      completionId: id,
+      completedAt,
+    })
     .from(reminderCompletions)
     .innerJoin(reminderRules, eq(reminderRules.id, ruleId))
     .where(and(isCompletedToday, not(isPendingAgain)));

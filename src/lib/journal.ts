@@ -7,7 +7,7 @@ import type {
   IsoDateTime,
   JournalNote,
   StageEvent,
-  TaskCompletion,
+  ReminderCompletion,
   WeightAdjustment,
 } from './model';
 
@@ -16,14 +16,14 @@ export type JournalFilter = (typeof JOURNAL_FILTERS)[number];
 
 export type JournalEntry = { at: IsoDateTime } & (
   | { type: 'note'; record: JournalNote }
-  | { type: 'completion'; record: TaskCompletion }
+  | { type: 'completion'; record: ReminderCompletion }
   | { type: 'adjustment'; record: WeightAdjustment }
   | { type: 'stage'; record: StageEvent }
 );
 
 interface JournalRecords {
   notes: JournalNote[];
-  completions: TaskCompletion[];
+  completions: ReminderCompletion[];
   adjustments: WeightAdjustment[];
   /** In the order of the moves. */
   stageEvents: StageEvent[];

@@ -103,14 +103,13 @@ export interface ReminderRule {
   isPaused: boolean;
 }
 
-export interface ReminderCompletion {
+/** Part of the batch's record, so it keeps its task when its rule is edited or deleted. */
+export interface ReminderCompletion extends Pick<ReminderRule, 'batchId' | 'task' | 'customText'> {
   id: string;
-  ruleId: string;
+  ruleId: string | null;
   occurrenceAt: IsoDateTime;
   completedAt: IsoDateTime;
 }
-
-export type TaskCompletion = ReminderCompletion & Pick<ReminderRule, 'task' | 'customText'>;
 
 export type TaskCount = Pick<ReminderRule, 'task' | 'customText'> & { completionCount: number };
 

@@ -21,11 +21,9 @@ export async function createAppWithBatches({ batchCount, rule, ...options }: Bat
   return { ...context, batches };
 }
 
-/** Makes the insert number `insertNumber` into `tableName` fail, after the earlier ones succeed. */
-export function failNthInsert(testDatabase, tableName: string, insertNumber: number) {
-  let insertCount = 0;
-  testDatabase.failStatements(
-    (statement) =>
-      statement.startsWith(`insert into "${tableName}"`) && ++insertCount === insertNumber,
-  );
+/** Makes row number `rowNumber` of the empty table `tableName` fail, after the earlier ones succeed. */
+export function failNthInsert(testDatabase, tableName: string, rowNumber: number) {
+  testDatabase.runSql(`create temp trigger injectedFailure before insert on "${tableName}"
+    when (select count(*) from "${tableName}") = ${rowNumber - 1}
+    begin select raise(fail, 'Injected failure'); end`);
 }

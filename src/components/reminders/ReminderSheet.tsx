@@ -52,7 +52,8 @@ function ReminderForm({ batch, rule, initialTask }: ReminderFormProps) {
     defaultValues: toReminderFormValues(initialInput),
     createSchema: () => createReminderFormSchema(app.services.locale),
     async save(input) {
-      await saveReminderRule(app, batch.id, input, rule?.id);
+      const nextAt = input.nextAt === rule?.nextAt ? undefined : input.nextAt;
+      await saveReminderRule(app, batch.id, { ...input, nextAt }, rule?.id);
       finishSheet({ message: t('reminders.saved') });
     },
   });

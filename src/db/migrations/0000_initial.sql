@@ -84,14 +84,20 @@ CREATE TABLE `recipes` (
 --> statement-breakpoint
 CREATE TABLE `reminderCompletions` (
 	`id` text PRIMARY KEY NOT NULL,
-	`ruleId` text NOT NULL,
+	`batchId` text NOT NULL,
+	`ruleId` text,
+	`task` text NOT NULL,
+	`customText` text,
 	`occurrenceAt` text NOT NULL,
 	`completedAt` text NOT NULL,
-	FOREIGN KEY (`ruleId`) REFERENCES `reminderRules`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`batchId`) REFERENCES `batches`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`ruleId`) REFERENCES `reminderRules`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "task_enum" CHECK("task" in ('turn', 'wash_rind', 'weigh', 'check_humidity', 'custom'))
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reminderCompletions_occurrence` ON `reminderCompletions` (`ruleId`,`occurrenceAt`);--> statement-breakpoint
 CREATE INDEX `reminderCompletions_rule` ON `reminderCompletions` (`ruleId`,`completedAt`);--> statement-breakpoint
+CREATE INDEX `reminderCompletions_batch` ON `reminderCompletions` (`batchId`,`completedAt`);--> statement-breakpoint
 CREATE INDEX `reminderCompletions_time` ON `reminderCompletions` (`completedAt`);--> statement-breakpoint
 CREATE TABLE `reminderRules` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,6 +1,6 @@
 import { allocateSequence, getBatch } from '@/db/batches';
 import type { Db } from '@/db/database';
-import { deleteReadingRow, findReading, insertReading, updateReadingRow } from '@/db/readings';
+import { deleteReadingRows, findReading, insertReading, updateReadingRow } from '@/db/readings';
 import { parseInput, requireRecord } from '@/lib/errors';
 import type { Reading } from '@/lib/model';
 import { createReadingSchema, type ReadingInput } from '@/lib/readingInput';
@@ -50,7 +50,7 @@ export function updateReading(
 }
 
 export function deleteReading(app: AppContext, readingId: string): Promise<void> {
-  return commitWrite(app, ['readings'], (db) => deleteReadingRow(db, readingId));
+  return commitWrite(app, ['readings'], (db) => deleteReadingRows(db, [readingId]));
 }
 
 /** Undoes deleteReading. The reading keeps its `sequence`, and so its order among equal times. */

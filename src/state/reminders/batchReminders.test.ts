@@ -41,6 +41,14 @@ it('dates a template from the first completed occurrence', async () => {
   ]);
 });
 
+it('starts a template at once when its batch was entered 41 days late', async () => {
+  const { app, batch } = await createBatchApp();
+  await createRuleFixture(app, batch.id, { nextAt: '2027-01-12T09:00:00.000Z' });
+  expect(await app.database.read((db) => listReminderTemplates(db, batch))).toMatchObject([
+    { offsetDays: 1 },
+  ]);
+});
+
 describe('Reopen', () => {
   async function finishAndReopen(app, batchId: string, resumesReminders: boolean) {
     await moveBatchToStage(app, batchId, 'finished');

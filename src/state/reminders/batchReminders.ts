@@ -84,12 +84,19 @@ export async function listReminderTemplates(db: Db, batch: Batch): Promise<Remin
     const dayCount = countCalendarDays(batch.startedAt, date);
     return Math.min(Math.max(dayCount, OFFSET_RANGE_DAYS.min), OFFSET_RANGE_DAYS.max);
   }
+  // In a batch that was entered late, a series that began at once is not meant to wait that long.
+  function getFirstOffsetDays(firstAt: string, repeatDays: number | null) {
+    const daysAfterEntry = countCalendarDays(batch.createdAt, firstAt);
+    const hasBegunAtOnce =
+      repeatDays !== null && daysAfterEntry >= 0 && daysAfterEntry <= repeatDays;
+    return Math.min(getOffsetDays(firstAt), hasBegunAtOnce ? daysAfterEntry : Infinity);
+  }
   return rules
     .map(({ task, customText, repeatDays, firstOccurrenceAt, nextAt, endsOn }) => ({
       task,
       customText,
       repeatDays,
-      offsetDays: getOffsetDays(firstOccurrenceAt ?? nextAt),
+      offsetDays: getFirstOffsetDays(firstOccurrenceAt ?? nextAt, repeatDays),
       ...(endsOn !== null && { endOffsetDays: getOffsetDays(endsOn) }),
     }))
     .sort((first, second) => first.offsetDays - second.offsetDays);

@@ -5,7 +5,7 @@ import {
   undoCompletion,
   undoRuleChanges,
 } from './completionWrites';
-import { saveReminderRule } from './ruleWrites';
+import { deleteReminderRule, saveReminderRule } from './ruleWrites';
 import { moveBatchToStage } from '../../../tests/support/fixtures';
 import {
   completeRuleFixture,
@@ -64,8 +64,7 @@ describe('Done', () => {
     const { app, batch, occurrence, testDatabase } = await createRuleApp();
     const { id, nextAt } = await createRuleFixture(app, batch.id);
     const expectedTables = testDatabase.dumpTables();
-    let updateCount = 0;
-    testDatabase.failStatements((statement) => statement.startsWith('update') && ++updateCount > 1);
+    testDatabase.failStatements(/^update/);
     await expect(
       completeReminders(app, [occurrence, { ruleId: id, occurrenceAt: nextAt }]),
     ).rejects.toThrow();
@@ -78,7 +77,7 @@ describe('Done', () => {
     const tonightRule = await createRuleFixture(app, batch.id, { task: 'weigh', nextAt });
     await createRuleFixture(app, batch.id, { task: 'weigh', nextAt: TOMORROW_AT });
     const changes = await app.database.runTransaction((db) =>
-      completeDueRulesInTransaction(app, db, batch.id, 'weigh'),
+      completeDueRulesInTransaction(app, db, [batch.id], 'weigh'),
     );
     expect(changes).toMatchObject([{ previousRule: { id: tonightRule.id } }]);
   });
@@ -122,4 +121,40 @@ describe.each([
       expect(await loadRule(app, rule.id)).toMatchObject({ active: false, isPaused: true });
     },
   );
+});
+
+describe('an overdue evening task that is completed by task', () => {
+  async function completeByTask() {
+    const ruleApp = await createRuleApp({ task: 'weigh', nextAt: '2027-01-10T20:00:00.000Z' });
+    const { app, batch } = ruleApp;
+    const [{ completionId }] = await app.database.runTransaction((db) =>
+      completeDueRulesInTransaction(app, db, [batch.id], 'weigh'),
+    );
+    return { ...ruleApp, completionId };
+  }
+
+  it('is not due again the same evening', async () => {
+    const { app, rule } = await completeByTask();
+    expect(await loadRule(app, rule.id)).toMatchObject({ nextAt: '2027-01-12T20:00:00.000Z' });
+  });
+
+  it('is overdue again after undoCompletion', async () => {
+    const { app, rule, completionId } = await completeByTask();
+    await undoCompletion(app, completionId);
+    expect(await loadRule(app, rule.id)).toMatchObject({ nextAt: rule.nextAt });
+  });
+});
+
+it('keeps the task of a completion when its rule gets another task', async () => {
+  const { app, batch, rule, listCompletions } = await createRuleApp();
+  await completeRuleFixture(app, rule.id);
+  await saveReminderRule(app, batch.id, createReminderInput({ task: 'wash_rind' }), rule.id);
+  expect(listCompletions()).toMatchObject([{ task: 'turn' }]);
+});
+
+it('keeps a completion when its rule is deleted', async () => {
+  const { app, batch, rule, listCompletions } = await createRuleApp();
+  await completeRuleFixture(app, rule.id);
+  await deleteReminderRule(app, rule.id);
+  expect(listCompletions()).toMatchObject([{ batchId: batch.id, ruleId: null, task: 'turn' }]);
 });

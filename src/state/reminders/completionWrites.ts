@@ -1,14 +1,21 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { getBatch } from '@/db/batches';
 import type { Db } from '@/db/database';
-import { deleteCompletionRow, findCompletion, insertCompletion } from '@/db/reminderCompletions';
-import { findRule, listBatchRules, updateRuleRow } from '@/db/reminderRules';
+import { deleteCompletionRows, findCompletion, insertCompletions } from '@/db/reminderCompletions';
+import {
+  findRule,
+  listDueRules,
+  listNamedRules,
+  type NamedRule,
+  updateRuleStates,
+} from '@/db/reminderRules';
 import type { IsoDateTime, ReminderRule, Task } from '@/lib/model';
 import { alignOccurrence, getNextOccurrence, isStaleOccurrence } from '@/lib/reminderSchedule';
 
 import type { AppContext } from '../appContext';
 import { commitWrite } from '../writes';
+
+// Each use case here takes the same number of statements for one rule as for a thousand.
 
 export interface RuleOccurrence {
   ruleId: string;
@@ -23,35 +30,47 @@ export interface RuleChange {
   completionId: string | null;
 }
 
-function getAdvancedRule(rule: ReminderRule, now: Date): ReminderRule {
-  const nextOccurrence = getNextOccurrence(rule, now);
+function getAdvancedRule(rule: ReminderRule, after: Date): ReminderRule {
+  const nextOccurrence = getNextOccurrence(rule, after);
   return nextOccurrence
     ? { ...rule, nextAt: nextOccurrence.toISOString() }
     : { ...rule, active: false };
 }
 
-async function advanceRule(db: Db, rule: ReminderRule, now: Date): Promise<RuleChange> {
-  const advancedRule = getAdvancedRule(rule, now);
-  await updateRuleRow(db, rule.id, { nextAt: advancedRule.nextAt, active: advancedRule.active });
-  return { previousRule: rule, advancedRule, completionId: null };
+/** Logs a completion for each rule, and moves it to its first occurrence later than `after`. */
+async function completeRules(app: AppContext, db: Db, rules: ReminderRule[], after: Date) {
+  if (rules.length === 0) return [];
+  const completedAt = app.services.clock.now().toISOString();
+  const changes = rules.map((rule) => ({
+    previousRule: rule,
+    advancedRule: getAdvancedRule(rule, after),
+    completionId: app.services.createId(),
+  }));
+  await insertCompletions(
+    db,
+    changes.map(({ completionId, previousRule: { id, batchId, task, customText, nextAt } }) => ({
+      id: completionId,
+      batchId,
+      ruleId: id,
+      task,
+      customText,
+      occurrenceAt: nextAt,
+      completedAt,
+    })),
+  );
+  await updateRuleStates(
+    db,
+    changes.map(({ advancedRule }) => advancedRule),
+  );
+  return changes;
 }
 
-async function completeRule(app: AppContext, db: Db, rule: ReminderRule): Promise<RuleChange> {
-  const now = app.services.clock.now();
-  const completionId = app.services.createId();
-  await insertCompletion(db, {
-    id: completionId,
-    ruleId: rule.id,
-    occurrenceAt: rule.nextAt,
-    completedAt: now.toISOString(),
-  });
-  return { ...(await advanceRule(db, rule, now)), completionId };
-}
-
-/** Null when the rule is deleted or inactive, or the occurrence is stale. */
-async function findOpenRule(db: Db, { ruleId, occurrenceAt }: RuleOccurrence) {
-  const rule = await findRule(db, ruleId);
-  return rule?.active && !isStaleOccurrence(rule, occurrenceAt) ? rule : null;
+/** Leaves out the rules that are deleted or inactive, and those whose occurrence is stale. */
+async function listOpenRules(db: Db, occurrences: RuleOccurrence[]): Promise<NamedRule[]> {
+  const times = new Map(occurrences.map(({ ruleId, occurrenceAt }) => [ruleId, occurrenceAt]));
+  return (await listNamedRules(db, [...times.keys()])).filter(
+    (rule) => rule.active && !isStaleOccurrence(rule, times.get(rule.id) ?? rule.nextAt),
+  );
 }
 
 /** Completes all of `occurrences` or none. A stale occurrence gives no change. */
@@ -59,57 +78,51 @@ export function completeReminders(
   app: AppContext,
   occurrences: RuleOccurrence[],
 ): Promise<RuleChange[]> {
-  return commitWrite(app, ['reminders'], async (db) => {
-    const changes: RuleChange[] = [];
-    for (const occurrence of occurrences) {
-      const rule = await findOpenRule(db, occurrence);
-      if (rule) changes.push(await completeRule(app, db, rule));
-    }
-    return changes;
-  });
+  return commitWrite(app, ['reminders'], async (db) =>
+    completeRules(app, db, await listOpenRules(db, occurrences), app.services.clock.now()),
+  );
 }
 
-/** Completes the batch's active rules of `task` that are due by the end of today. */
+/** Completes `task` of the batches for the whole of today, overdue and later occurrences alike. */
 export async function completeDueRulesInTransaction(
   app: AppContext,
   db: Db,
-  batchId: string,
+  batchIds: string[],
   task: Task,
 ): Promise<RuleChange[]> {
-  const endOfToday = endOfDay(app.services.clock.now()).toISOString();
-  const changes: RuleChange[] = [];
-  for (const rule of await listBatchRules(db, batchId)) {
-    if (rule.active && rule.task === task && rule.nextAt <= endOfToday) {
-      changes.push(await completeRule(app, db, rule));
-    }
-  }
-  return changes;
+  const endOfToday = endOfDay(app.services.clock.now());
+  return completeRules(app, db, await listDueRules(db, batchIds, task, endOfToday), endOfToday);
 }
 
 /** Moves the rule to its next occurrence without logging a completion. */
 export function skipReminder(app: AppContext, occurrence: RuleOccurrence): Promise<RuleChange[]> {
   return commitWrite(app, ['reminders'], async (db) => {
-    const rule = await findOpenRule(db, occurrence);
-    return rule ? [await advanceRule(db, rule, app.services.clock.now())] : [];
+    const [rule] = await listOpenRules(db, [occurrence]);
+    if (!rule) return [];
+    const advancedRule = getAdvancedRule(rule, app.services.clock.now());
+    await updateRuleStates(db, [advancedRule]);
+    return [{ previousRule: rule, advancedRule, completionId: null }];
   });
 }
 
 const SCHEDULE_FIELDS = ['nextAt', 'timeOfDay', 'repeatDays', 'endsOn'] as const;
 
-/** Leaves the schedule of a rule that has been edited or advanced again since the change. */
-async function revertChange(db: Db, change: RuleChange): Promise<void> {
-  const { previousRule, advancedRule, completionId } = change;
-  if (completionId !== null) await deleteCompletionRow(db, completionId);
-  const rule = await findRule(db, previousRule.id);
-  if (!rule || SCHEDULE_FIELDS.some((field) => rule[field] !== advancedRule[field])) return;
-
-  const { stage } = await getBatch(db, rule.batchId);
-  const isPaused = rule.isPaused || stage === 'finished';
-  await updateRuleRow(db, rule.id, { nextAt: previousRule.nextAt, active: !isPaused, isPaused });
-}
-
+/** Leaves the schedule of a rule that has been edited or advanced again since its change. */
 export async function undoRuleChangesInTransaction(db: Db, changes: RuleChange[]): Promise<void> {
-  for (const change of [...changes].reverse()) await revertChange(db, change);
+  await deleteCompletionRows(
+    db,
+    changes.flatMap(({ completionId }) => completionId ?? []),
+  );
+  const changesByRuleId = new Map(changes.map((change) => [change.previousRule.id, change]));
+  const revertedRules = (await listNamedRules(db, [...changesByRuleId.keys()])).flatMap((rule) => {
+    const change = changesByRuleId.get(rule.id);
+    if (!change || SCHEDULE_FIELDS.some((field) => rule[field] !== change.advancedRule[field])) {
+      return [];
+    }
+    const isPaused = rule.isPaused || rule.batchStage === 'finished';
+    return { ...rule, nextAt: change.previousRule.nextAt, active: !isPaused, isPaused };
+  });
+  await updateRuleStates(db, revertedRules);
 }
 
 export function undoRuleChanges(app: AppContext, changes: RuleChange[]): Promise<void> {
@@ -120,12 +133,18 @@ export function undoRuleChanges(app: AppContext, changes: RuleChange[]): Promise
 export function undoCompletion(app: AppContext, completionId: string): Promise<void> {
   return commitWrite(app, ['reminders'], async (db) => {
     const completion = await findCompletion(db, completionId);
-    const rule = completion && (await findRule(db, completion.ruleId));
+    const rule = completion?.ruleId && (await findRule(db, completion.ruleId));
     if (!completion || !rule) return;
 
     const nextAt = alignOccurrence(completion.occurrenceAt, rule.timeOfDay).toISOString();
     const previousRule = { ...rule, nextAt };
-    const advancedRule = getAdvancedRule(previousRule, new Date(completion.completedAt));
-    await revertChange(db, { previousRule, advancedRule, completionId });
+    const completedAt = new Date(completion.completedAt);
+    const ruleAfterDone = getAdvancedRule(previousRule, completedAt);
+    // Weigh in and Log climate advance a rule past the end of the day.
+    const advancedRule =
+      ruleAfterDone.nextAt === rule.nextAt
+        ? ruleAfterDone
+        : getAdvancedRule(previousRule, endOfDay(completedAt));
+    await undoRuleChangesInTransaction(db, [{ previousRule, advancedRule, completionId }]);
   });
 }

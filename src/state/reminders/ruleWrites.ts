@@ -1,12 +1,12 @@
 import { getBatch } from '@/db/batches';
 import { queueCalendarRemoval } from '@/db/calendarRemovals';
 import type { Db } from '@/db/database';
-import { insertCompletion, listRuleCompletions } from '@/db/reminderCompletions';
+import { linkCompletions, listRuleCompletionIds } from '@/db/reminderCompletions';
 import { deleteRuleRow, findRule, insertRule, updateRuleRow } from '@/db/reminderRules';
 import { t } from '@/i18n';
 import { toLocalDate } from '@/lib/dates';
 import { parseInput, requireRecord, ValidationError } from '@/lib/errors';
-import type { ReminderCompletion, ReminderRule } from '@/lib/model';
+import type { ReminderRule } from '@/lib/model';
 import { type ReminderInput, reminderSchema } from '@/lib/reminderInput';
 import { alignOccurrence, createOccurrence, toTimeOfDay } from '@/lib/reminderSchedule';
 
@@ -30,19 +30,23 @@ export async function updateRuleAndResetEvent(
   await updateRuleRow(db, rule.id, { ...changes, calendarEventId: null });
 }
 
-/** Adds a rule, or replaces the one with `ruleId`. A saved rule is always active. */
+/**
+ * Adds a rule, or replaces the one with `ruleId`. A saved rule is always active. An edit without
+ * `nextAt` keeps the stored time, which Done may have advanced while the form was open.
+ */
 export function saveReminderRule(
   app: AppContext,
   batchId: string,
-  input: ReminderInput,
+  input: Omit<ReminderInput, 'nextAt'> & Partial<Pick<ReminderInput, 'nextAt'>>,
   ruleId?: string,
 ): Promise<ReminderRule> {
   return commitWrite(app, ['reminders'], async (db) => {
-    const values = parseInput(reminderSchema, input);
     if ((await getBatch(db, batchId)).stage === 'finished') {
       throw new ValidationError({ nextAt: t('reminders.validation.batchFinished') });
     }
     const storedRule = ruleId ? requireRecord(await findRule(db, ruleId), 'rule', ruleId) : null;
+    const nextAt = input.nextAt ?? storedRule?.nextAt ?? '';
+    const values = parseInput(reminderSchema, { ...input, nextAt });
     const rule: ReminderRule = {
       ...values,
       ...getRuleTime(values.nextAt, storedRule),
@@ -60,24 +64,24 @@ export function saveReminderRule(
 
 interface DeletedRule {
   rule: ReminderRule;
-  completions: ReminderCompletion[];
+  completionIds: string[];
 }
 
-/** Also deletes the completions of the rule. Returns what restoreReminderRule needs. */
+/** The completions of the rule stay in the journal. Returns what restoreReminderRule needs. */
 export function deleteReminderRule(app: AppContext, ruleId: string): Promise<DeletedRule> {
   return commitWrite(app, ['reminders'], async (db) => {
     const rule = requireRecord(await findRule(db, ruleId), 'rule', ruleId);
-    const completions = await listRuleCompletions(db, ruleId);
+    const completionIds = await listRuleCompletionIds(db, ruleId);
     await queueCalendarRemoval(db, rule);
     await deleteRuleRow(db, ruleId);
-    return { rule, completions };
+    return { rule, completionIds };
   });
 }
 
 /** Undoes deleteReminderRule. The rule comes back paused when its batch has been finished since. */
 export function restoreReminderRule(
   app: AppContext,
-  { rule, completions }: DeletedRule,
+  { rule, completionIds }: DeletedRule,
 ): Promise<void> {
   return commitWrite(app, ['reminders'], async (db) => {
     const isFinished = (await getBatch(db, rule.batchId)).stage === 'finished';
@@ -88,7 +92,7 @@ export function restoreReminderRule(
       notificationId: null,
       calendarEventId: null,
     });
-    for (const completion of completions) await insertCompletion(db, completion);
+    await linkCompletions(db, completionIds, rule.id);
   });
 }
 

@@ -1,14 +1,19 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { getBatch } from '@/db/batches';
+import { allocateSequences } from '@/db/batches';
 import type { Db } from '@/db/database';
-import { deleteReadingRow } from '@/db/readings';
+import { deleteReadingRows, insertEqualReadings } from '@/db/readings';
 import { listPendingOccurrences } from '@/db/todayTasks';
 import { t } from '@/i18n';
 import { type ClimateInput, createClimateSchema } from '@/lib/climateInput';
 import { toDate } from '@/lib/dates';
-import { parseInput, ValidationError } from '@/lib/errors';
-import { createEmptyReadingInput, type ReadingInput } from '@/lib/readingInput';
+import { parseInput, RecordNotFoundError, ValidationError } from '@/lib/errors';
+import type { Batch } from '@/lib/model';
+import {
+  createEmptyReadingInput,
+  createReadingSchema,
+  type ReadingInput,
+} from '@/lib/readingInput';
 import type { TaskGroupKey } from '@/lib/todayTasks';
 import type { Weighing } from '@/lib/weightLoss';
 
@@ -38,24 +43,49 @@ export function saveWeighIn(app: AppContext, batchId: string, weightG: number): 
   const input = { ...createEmptyReadingInput(app.services.clock.now().toISOString()), weightG };
   return commitWrite(app, ['readings', 'reminders'], async (db) => {
     const { takenAt, sequence } = await addReadingInTransaction(app, db, batchId, input);
-    await completeDueRulesInTransaction(app, db, batchId, 'weigh');
+    await completeDueRulesInTransaction(app, db, [batchId], 'weigh');
     return { takenAt, sequence, weightG };
   });
 }
 
-/** Adds the name of the batch to each validation message, because the form covers many batches. */
-async function addClimateReading(app: AppContext, db: Db, batchId: string, input: ReadingInput) {
-  try {
-    return await addReadingInTransaction(app, db, batchId, input);
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    const { name } = await getBatch(db, batchId);
-    const fieldErrors = Object.entries(error.fieldErrors).map(([fieldName, message]) => [
-      fieldName,
-      t('today.climate.batchError', { name, message }),
-    ]);
-    throw new ValidationError(Object.fromEntries(fieldErrors));
+/** Applies the rules of a reading for `batch`, and names it in each message. */
+function validateClimateReading(
+  app: AppContext,
+  batch: Pick<Batch, 'name' | 'startedAt'>,
+  input: ReadingInput,
+) {
+  const { name, startedAt } = batch;
+  const rules = { formatter: getFormatter(app), now: app.services.clock.now(), startedAt };
+  const [issue] = createReadingSchema(rules).safeParse(input).error?.issues ?? [];
+  if (issue) {
+    const message = t('today.climate.batchError', { name, message: issue.message });
+    throw new ValidationError({ [issue.path.join('.')]: message });
   }
+}
+
+/** Returns the ids of the readings. */
+async function addClimateReadings(
+  app: AppContext,
+  db: Db,
+  batchIds: string[],
+  input: ReadingInput,
+) {
+  const batches = await allocateSequences(db, batchIds);
+  if (batches.length < batchIds.length)
+    throw new RecordNotFoundError('batch', batchIds.join(' or '));
+  // Only the start date differs between the batches' rules, so the latest one decides.
+  const newestBatch = batches.reduce((newest, batch) =>
+    batch.startedAt > newest.startedAt ? batch : newest,
+  );
+  validateClimateReading(app, newestBatch, input);
+
+  const identities = batches.map(({ batchId, sequence }) => ({
+    id: app.services.createId(),
+    batchId,
+    sequence,
+  }));
+  await insertEqualReadings(db, identities, input);
+  return identities.map(({ id }) => id);
 }
 
 /** What logClimate wrote, which is all that Undo needs. */
@@ -72,15 +102,10 @@ export async function logClimate(app: AppContext, input: ClimateInput): Promise<
   const isHumidityCheck = measures.humidityPct !== null && isSameDay(toDate(measures.takenAt), now);
 
   const entry = await commitWrite(app, ['readings', 'reminders'], async (db) => {
-    const readingIds: string[] = [];
-    const ruleChanges: RuleChange[] = [];
-    for (const batchId of batchIds) {
-      readingIds.push((await addClimateReading(app, db, batchId, readingInput)).id);
-      if (!isHumidityCheck) continue;
-      ruleChanges.push(
-        ...(await completeDueRulesInTransaction(app, db, batchId, 'check_humidity')),
-      );
-    }
+    const readingIds = await addClimateReadings(app, db, batchIds, readingInput);
+    const ruleChanges = isHumidityCheck
+      ? await completeDueRulesInTransaction(app, db, batchIds, 'check_humidity')
+      : [];
     return { readingIds, ruleChanges };
   });
   updatePreferences(app, { climateBatchIds: batchIds });
@@ -89,7 +114,7 @@ export async function logClimate(app: AppContext, input: ClimateInput): Promise<
 
 export function undoClimate(app: AppContext, entry: ClimateEntry): Promise<void> {
   return commitWrite(app, ['readings', 'reminders'], async (db) => {
-    for (const readingId of entry.readingIds) await deleteReadingRow(db, readingId);
+    await deleteReadingRows(db, entry.readingIds);
     await undoRuleChangesInTransaction(db, entry.ruleChanges);
   });
 }
