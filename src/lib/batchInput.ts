@@ -78,21 +78,27 @@ export function createInputFromTemplate(template: RecipeInput, now: Date): Batch
   return { name, kind, startedAt, initialWeightG: null, targetLossPct, targetAgeDays, notes: body };
 }
 
-/** Fills the form from `nextTemplate`. A name or notes that the user typed are kept. */
+const TEMPLATE_TEXT_FIELDS = ['name', 'notes', 'targetLossPct', 'targetAgeDays'] as const;
+
+/** Fills the form from the values of a template. Text that the user typed is kept. */
 export function applyTemplateChange(
   values: BatchFormValues,
-  previousTemplate: RecipeInput,
-  nextTemplate: RecipeInput,
-  { locale }: Formatter,
+  previousTemplateValues: BatchFormValues,
+  nextTemplateValues: BatchFormValues,
 ): BatchFormValues {
-  const isNameTyped = values.name !== '' && values.name !== previousTemplate.name;
-  const areNotesTyped = values.notes !== '' && values.notes !== previousTemplate.body;
-  return {
-    ...values,
-    name: isNameTyped ? values.name : nextTemplate.name,
-    notes: areNotesTyped ? values.notes : nextTemplate.body,
-    kind: nextTemplate.kind,
-    targetLossPct: toNumberText(nextTemplate.targetLossPct, locale),
-    targetAgeDays: toNumberText(nextTemplate.targetAgeDays, locale),
-  };
+  const nextValues = { ...values, kind: nextTemplateValues.kind };
+  for (const name of TEMPLATE_TEXT_FIELDS) {
+    const isTyped = values[name] !== '' && values[name] !== previousTemplateValues[name];
+    if (!isTyped) nextValues[name] = nextTemplateValues[name];
+  }
+  return nextValues;
+}
+
+/** Saving only these leaves alone what another screen wrote while the form was open. */
+export function pickChangedFields(input: BatchInput, openedInput: BatchInput): Partial<BatchInput> {
+  return Object.fromEntries(
+    Object.entries(input).filter(
+      ([name, value]) => value !== openedInput[name as keyof BatchInput],
+    ),
+  );
 }

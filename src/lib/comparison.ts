@@ -3,9 +3,10 @@ import { scaleLinear } from 'd3-scale';
 import type { BatchSummary } from './batchSummary';
 import { type ChartPoint, getExtent } from './chartGeometry';
 import { type ChartLayout, createChartLayout } from './chartLayout';
+import { listLossPoints } from './curves';
 import { MS_PER_DAY } from './dates';
 import type { Formatter } from './formatter';
-import { getEntryLossPct, type Weighing } from './weightLoss';
+import type { Weighing } from './weightLoss';
 
 export const MAX_COMPARED_BATCH_COUNT = 3;
 
@@ -38,11 +39,10 @@ export function createLossSeries(
 ): LossSeries {
   if (!weightStatus) return { batchId: id, name, points: [] };
   const baselineTime = Date.parse(weightStatus.model.baseline.takenAt);
-  const points = weightReadings.flatMap((weighing) => {
-    const lossPct = getEntryLossPct(weightStatus, weighing);
-    const day = (Date.parse(weighing.takenAt) - baselineTime) / MS_PER_DAY;
-    return lossPct === null ? [] : [{ x: day, y: lossPct }];
-  });
+  const points = listLossPoints(weightStatus, weightReadings).map(({ x, y }) => ({
+    x: (x - baselineTime) / MS_PER_DAY,
+    y,
+  }));
   return { batchId: id, name, points };
 }
 

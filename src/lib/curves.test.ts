@@ -44,7 +44,7 @@ describe('createCurves', () => {
     const { id } = await createWeighedBatchFixture(app, [[10, 840]], { initialWeightG: 1200 });
     await addCut(id, '2026-12-12T09:00:00.000Z', 840, 700);
     await createReadingFixture(app, id, { weightG: 650 });
-    expect(getValues((await loadCurves(id)).loss)).toEqual([30, 35]);
+    expect(getValues((await loadCurves(id)).loss)).toEqual([30, 30, 35]);
   });
 
   it('plots a first reading that is the baseline at 0%', async () => {

@@ -5,7 +5,7 @@ import { type ChartPoint, getExtent } from './chartGeometry';
 import type { Formatter } from './formatter';
 import type { Reading } from './model';
 import { convertFromCelsius } from './units';
-import { getEntryLossPct } from './weightLoss';
+import { comparePositions, getEntryLossPct, toWeighing, type WeightStatus } from './weightLoss';
 
 export const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
 export type CurveKind = (typeof CURVE_KINDS)[number];
@@ -25,14 +25,39 @@ export interface Curve {
   formatter: Formatter;
 }
 
+function listPoints<Entry extends Pick<Reading, 'takenAt'>>(
+  entries: Entry[],
+  getValue: (entry: Entry) => number | null,
+): ChartPoint[] {
+  const points: ChartPoint[] = [];
+  for (const entry of entries) {
+    const value = getValue(entry);
+    if (value !== null) points.push({ x: Date.parse(entry.takenAt), y: value });
+  }
+  return points;
+}
+
+/** The loss at each reading and at each adjustment, which is a weighing too. Oldest first. */
+export function listLossPoints(
+  weightStatus: WeightStatus | null,
+  readings: Pick<Reading, 'takenAt' | 'sequence' | 'weightG'>[],
+): ChartPoint[] {
+  const adjustments = weightStatus?.model.adjustments ?? [];
+  const entries = [...readings, ...adjustments.map(toWeighing)];
+  if (adjustments.length > 0) entries.sort(comparePositions);
+  return listPoints(entries, (entry) => getEntryLossPct(weightStatus, entry));
+}
+
 /** One curve of each kind, in the order of CURVE_KINDS. `readings` must be oldest first. */
 export function createCurves(
   { weightStatus, targetLossPct }: BatchSummary,
   readings: CurveReading[],
   formatter: Formatter,
 ): Curve[] {
-  const valueGetters: Record<CurveKind, (reading: CurveReading) => number | null> = {
-    loss: (reading) => getEntryLossPct(weightStatus, reading),
+  const valueGetters: Record<
+    Exclude<CurveKind, 'loss'>,
+    (reading: CurveReading) => number | null
+  > = {
     temperature: ({ tempC }) =>
       tempC === null ? null : convertFromCelsius(tempC, formatter.locale.tempUnit),
     humidity: ({ humidityPct }) => humidityPct,
@@ -41,11 +66,10 @@ export function createCurves(
   const baselineTime = weightStatus && Date.parse(weightStatus.model.baseline.takenAt);
 
   return CURVE_KINDS.map((kind) => {
-    const points: ChartPoint[] = [];
-    for (const reading of readings) {
-      const value = valueGetters[kind](reading);
-      if (value !== null) points.push({ x: Date.parse(reading.takenAt), y: value });
-    }
+    const points =
+      kind === 'loss'
+        ? listLossPoints(weightStatus, readings)
+        : listPoints(readings, valueGetters[kind]);
     return {
       kind,
       title: t(`curves.titles.${kind}`),

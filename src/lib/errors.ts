@@ -21,16 +21,21 @@ export class RecordNotFoundError extends Error {
   }
 }
 
-/** Returns the parsed input, or throws a ValidationError with the first message of each field. */
+/** The first message of each field, by its dotted path. */
+export function toFieldErrors({ issues }: z.ZodError): Record<string, string> {
+  const fieldErrors: Record<string, string> = {};
+  for (const issue of issues) fieldErrors[issue.path.join('.')] ??= issue.message;
+  return fieldErrors;
+}
+
+/** Returns the parsed input, or throws a ValidationError. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: z.input<Schema>,
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const fieldErrors: Record<string, string> = {};
-  for (const issue of result.error.issues) fieldErrors[issue.path.join('.')] ??= issue.message;
-  throw new ValidationError(fieldErrors);
+  throw new ValidationError(toFieldErrors(result.error));
 }
 
 export function requireRecord<Row>(

@@ -6,7 +6,6 @@ import {
   MIN_ESTIMATE_POINT_COUNT,
   selectDistinctPoints,
 } from './targetEstimate';
-import { getEntryLossPct, toWeighing, type WeightStatus } from './weightLoss';
 
 /** When the loss may reach the target, seen from `origin`. Times are in milliseconds. */
 export interface EstimateBand {
@@ -19,16 +18,9 @@ export type Forecast =
   | { status: 'range'; band: EstimateBand }
   | { status: 'overdue' | 'tooFewWeights' | 'noTrend'; band?: undefined };
 
-function listAdjustmentPoints(weightStatus: WeightStatus): ChartPoint[] {
-  return weightStatus.model.adjustments.flatMap((adjustment) => {
-    const lossPct = getEntryLossPct(weightStatus, toWeighing(adjustment));
-    return lossPct === null ? [] : [{ x: Date.parse(adjustment.takenAt), y: lossPct }];
-  });
-}
-
 /**
- * The target-date estimate of a batch, from the points of its loss curve and the weighings of its
- * adjustments. Null when no target lies ahead: it has none, has reached it, or is finished.
+ * The target-date estimate of a batch, from the points of its loss curve.
+ * Null when no target lies ahead: it has none, has reached it, or is finished.
  */
 export function createForecast(batch: BatchSummary, curvePoints: ChartPoint[]): Forecast | null {
   const { weightStatus, targetLossPct, stage } = batch;
@@ -37,7 +29,7 @@ export function createForecast(batch: BatchSummary, curvePoints: ChartPoint[]): 
 
   const baselineTime = Date.parse(weightStatus.model.baseline.takenAt);
   const points = selectDistinctPoints(
-    [...curvePoints, ...listAdjustmentPoints(weightStatus)].map(({ x, y }) => ({
+    curvePoints.map(({ x, y }) => ({
       day: (x - baselineTime) / MS_PER_DAY,
       lossPct: y,
     })),

@@ -72,6 +72,12 @@ describe('getWeightStatus', () => {
     expect(getWeightStatus(model, createWeighing(5, 900), null).lossPct).toBe(10);
   });
 
+  it('reaches a target with 2 decimals by its displayed figure', () => {
+    expect(getWeightStatus(createModel(1000), createWeighing(9, 667), 33.33).isTargetReached).toBe(
+      true,
+    );
+  });
+
   it('reaches the target by the displayed figure', () => {
     expect(getWeightStatus(createModel(2000), createWeighing(9, 1301), 35).isTargetReached).toBe(
       true,

@@ -21,7 +21,7 @@ export interface Baseline extends Weighing {
 /** What the loss of any weighing depends on. */
 export interface LossModel {
   baseline: Baseline;
-  /** Those after the baseline, oldest first. */
+  /** Oldest first. Those before the baseline only determine the coating that it includes. */
   adjustments: WeightAdjustment[];
 }
 
@@ -72,28 +72,31 @@ export function createLossModel(
   } else {
     return null;
   }
-  return {
-    baseline,
-    adjustments: adjustments
-      .filter((adjustment) => comparePositions(adjustment, baseline) > 0)
-      .sort(comparePositions),
-  };
+  return { baseline, adjustments: [...adjustments].sort(comparePositions) };
 }
 
+function applyAdjustment({ baselineG, tareG }: LossReference, adjustment: WeightAdjustment) {
+  const { type, weightBeforeG, weightAfterG } = adjustment;
+  if (type === 'coating') return { baselineG, tareG: tareG + weightAfterG - weightBeforeG };
+  const remainingRatio = weightAfterG / weightBeforeG;
+  return { baselineG: baselineG * remainingRatio, tareG: tareG * remainingRatio };
+}
+
+/** `position` must not be before the baseline. */
 function getLossReference(model: LossModel, position: TimelinePosition): LossReference {
-  let baselineG = model.baseline.weightG;
-  let tareG = 0;
-  for (const adjustment of model.adjustments) {
-    if (comparePositions(adjustment, position) > 0) break;
-    const { type, weightBeforeG, weightAfterG } = adjustment;
-    if (type === 'cut') {
-      baselineG *= weightAfterG / weightBeforeG;
-      tareG *= weightAfterG / weightBeforeG;
-    } else {
-      tareG += weightAfterG - weightBeforeG;
-    }
-  }
-  return { baselineG, tareG };
+  const { baseline, adjustments } = model;
+  const isBeforeBaseline = (adjustment: WeightAdjustment) =>
+    comparePositions(adjustment, baseline) < 0;
+  // A wrap that came off before the baseline leaves a negative tare, of which the baseline has none.
+  const tareG = Math.max(
+    0,
+    adjustments.filter(isBeforeBaseline).reduce(applyAdjustment, { baselineG: 0, tareG: 0 }).tareG,
+  );
+  return adjustments
+    .filter(
+      (adjustment) => !isBeforeBaseline(adjustment) && comparePositions(adjustment, position) <= 0,
+    )
+    .reduce(applyAdjustment, { baselineG: baseline.weightG - tareG, tareG });
 }
 
 /** The one source of every loss figure. Null without a baseline, and before it. */
@@ -119,18 +122,19 @@ export function findWeighingWithinTare(
   model: LossModel,
   weightReadings: Weighing[],
 ): Weighing | undefined {
-  return [...model.adjustments.map(toWeighing), ...weightReadings].find(
-    (weighing) => weighing.weightG <= getLossReference(model, weighing).tareG,
+  return [model.baseline, ...model.adjustments.map(toWeighing), ...weightReadings].find(
+    (weighing) =>
+      comparePositions(weighing, model.baseline) >= 0 &&
+      weighing.weightG <= getLossReference(model, weighing).tareG,
   );
 }
 
 /** The most recent of the baseline, the adjustments and `latestWeightReading`. */
 function getLatestWeighing(model: LossModel, latestWeightReading: Weighing | null): Weighing {
-  const lastAdjustment = model.adjustments.at(-1);
-  const otherWeighing = lastAdjustment ? toWeighing(lastAdjustment) : model.baseline;
-  return latestWeightReading && comparePositions(latestWeightReading, otherWeighing) > 0
-    ? latestWeightReading
-    : otherWeighing;
+  return [...model.adjustments.map(toWeighing), latestWeightReading ?? model.baseline].reduce(
+    (latest, weighing) => (comparePositions(weighing, latest) > 0 ? weighing : latest),
+    model.baseline,
+  );
 }
 
 /** The last weighing before `position`, other than the entry that is being edited. */
@@ -170,7 +174,8 @@ export function getWeightStatus(
     latestWeighing,
     lossPct,
     targetWeightG: targetLossPct === null ? null : baselineG * (1 - targetLossPct / 100) + tareG,
-    isTargetReached: lossPct !== null && targetLossPct !== null && lossPct >= targetLossPct,
+    isTargetReached:
+      lossPct !== null && targetLossPct !== null && lossPct >= roundDecimal(targetLossPct, 1),
   };
 }
 

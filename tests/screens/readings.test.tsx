@@ -172,14 +172,46 @@ describe('Add Reading', () => {
       expect(screen.queryByRole('button', { name: 'Yes, save it' })).toBeNull();
     });
 
-    it('records a cut that keeps the loss', async () => {
+    it('records a cut that keeps the drying since the previous weight', async () => {
       await submitUnusualWeight();
 
       await pressButton('I cut or coated it');
+      await typeText('Weight before', '840');
       await pressButton('Save adjustment');
 
-      expect(screen.getByText('Cut · 1,080 g to 540 g')).toBeOnTheScreen();
-      expect(screen.getByText('10.0% / 35%')).toBeOnTheScreen();
+      expect(screen.getByText('Cut · 840 g to 540 g')).toBeOnTheScreen();
+      expect(screen.getByText('30.0% / 35%')).toBeOnTheScreen();
+    });
+
+    it('does not offer a week-old weight as the weight before the cut', async () => {
+      await submitUnusualWeight();
+
+      await pressButton('I cut or coated it');
+
+      expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('');
+    });
+
+    it('asks before closing the adjustment that took the weight', async () => {
+      await submitUnusualWeight();
+      await pressButton('I cut or coated it');
+
+      await pressButton('Close');
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    it('saves the other measures without the weight that became a cut', async () => {
+      const { listWeights } = await renderAddReading();
+      await typeText('Humidity', '75');
+      await typeText('Weight', '540');
+      await pressButton('Save reading');
+      await pressButton('I cut or coated it');
+      await typeText('Weight before', '840');
+      await pressButton('Save adjustment');
+
+      await pressButton('Save reading');
+
+      expect(listWeights()).toEqual([1080, null]);
     });
   });
 });
@@ -254,4 +286,26 @@ it('shows the error of a cut that gains weight under its field', async () => {
   await pressButton('Save adjustment');
 
   expect(screen.getByRole('alert', { name: /must be lower than before/ })).toBeOnTheScreen();
+});
+
+it('questions an unusual weight before an adjustment', async () => {
+  await renderBatchDetail();
+  await pressButton('Batch menu');
+  await pressButton(/^Adjust weight/);
+
+  await typeText('Weight before', '8400');
+  await typeText('Weight after', '700');
+  await pressButton('Save adjustment');
+
+  expect(screen.getByRole('alert', { name: 'Is 8,400 g right?' })).toBeOnTheScreen();
+});
+
+it('questions an unusual weight at the move to aging', async () => {
+  await renderBatchDetail();
+  await pressButton('Move to next stage');
+
+  await typeText('Weight at the start of aging', '70');
+  await pressButton('Move to aging');
+
+  expect(screen.getByRole('alert', { name: 'Is 70 g right?' })).toBeOnTheScreen();
 });

@@ -142,6 +142,16 @@ describe('the template picker of New Batch', () => {
     expect(screen.getByRole('radio', { name: 'Charcuterie' })).toBeChecked();
   });
 
+  it('keeps a target that was already typed', async () => {
+    const { device, recipe } = await createAppWithRecipe();
+    await renderApp(device, '/batches/new');
+    await typeText('Target loss', '40');
+
+    await pickOption('Recipe template', recipe.id);
+
+    expect(screen.getByLabelText('Target loss')).toHaveDisplayValue('40');
+  });
+
   it('keeps notes that were already typed', async () => {
     const { device, recipe } = await createAppWithRecipe();
     await renderApp(device, '/batches/new');

@@ -1,20 +1,23 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   type AdjustmentDraft,
+  type AdjustmentFormValues,
+  type AdjustmentInput,
   createAdjustmentFormSchema,
   toAdjustmentFormValues,
 } from '@/lib/adjustmentInput';
 import type { BatchSummary } from '@/lib/batchSummary';
 import type { WeightAdjustment } from '@/lib/model';
+import { getUnsavedPosition } from '@/lib/weightLoss';
 import {
   deleteAdjustment,
   restoreAdjustment,
   saveAdjustment,
 } from '@/state/readings/adjustmentWrites';
-import { useAdjustmentSnapshot } from '@/state/readings/readingQueries';
+import { useAdjustmentSnapshot, usePreviousWeighing } from '@/state/readings/readingQueries';
 import { useFormatter } from '@/state/settings';
 import { useApp } from '@/state/useApp';
 import { FieldRow } from '@/ui/FieldRow';
@@ -29,15 +32,15 @@ import { FormTextField } from '../forms/FormTextField';
 import { FormWeightField } from '../forms/FormWeightField';
 import { useFinishSheet } from '../forms/useFinishSheet';
 import { useSaveForm } from '../forms/useSaveForm';
+import { UnusualWeightPrompt } from '../readings/UnusualWeightPrompt';
+import { useWeightEntry } from '../readings/useWeightEntry';
 
 function createDraft(prefill: AdjustmentPrefill, now: Date): AdjustmentDraft {
-  const weightBeforeG = Number(prefill.beforeG) || null;
-  const weightAfterG = Number(prefill.afterG) || null;
   return {
-    type: (weightAfterG ?? 0) > (weightBeforeG ?? 0) ? 'coating' : 'cut',
+    type: prefill.type === 'coating' ? 'coating' : 'cut',
     takenAt: new Date(Date.parse(prefill.takenAt ?? '') || now).toISOString(),
-    weightBeforeG,
-    weightAfterG,
+    weightBeforeG: Number(prefill.beforeG) || null,
+    weightAfterG: Number(prefill.afterG) || null,
     note: '',
   };
 }
@@ -55,15 +58,23 @@ function AdjustmentForm({ batch, adjustment, prefill }: AdjustmentFormProps) {
   const finishSheet = useFinishSheet();
   const [draft] = useState(() => adjustment ?? createDraft(prefill, app.services.clock.now()));
   const rules = { formatter, startedAt: batch.startedAt, storedTime: adjustment?.takenAt };
-  const { form, saveState } = useSaveForm({
+  const { form, saveState } = useSaveForm<AdjustmentFormValues, AdjustmentInput>({
     defaultValues: toAdjustmentFormValues(draft, formatter),
     createSchema: (now) => createAdjustmentFormSchema({ ...rules, now }, draft),
+    needsConfirmation: (input) =>
+      input.weightBeforeG !== draft.weightBeforeG && unusualWeight !== null,
     async save(input) {
       await saveAdjustment(app, batch.id, input, adjustment);
       finishSheet({ message: t('adjustments.saved') });
     },
   });
   const { control } = form;
+  const [takenAt, weightText] = useWatch({ control, name: ['takenAt', 'weightBeforeG'] });
+  const position = adjustment
+    ? { takenAt, sequence: adjustment.sequence }
+    : getUnsavedPosition(takenAt);
+  const previousWeighing = usePreviousWeighing(batch, position);
+  const { unusualWeight, hint } = useWeightEntry(batch, position, weightText, previousWeighing);
 
   async function deleteAndClose(storedAdjustment: WeightAdjustment) {
     await deleteAdjustment(app, storedAdjustment);
@@ -77,6 +88,10 @@ function AdjustmentForm({ batch, adjustment, prefill }: AdjustmentFormProps) {
       title={t(adjustment ? 'adjustments.edit' : 'adjustments.add')}
       saveLabel={t('adjustments.save')}
       saveState={saveState}
+      hasUnsavedChanges={prefill.afterG !== undefined}
+      confirmation={
+        unusualWeight && <UnusualWeightPrompt unusualWeight={unusualWeight} saveState={saveState} />
+      }
     >
       <Controller
         control={control}
@@ -91,6 +106,7 @@ function AdjustmentForm({ batch, adjustment, prefill }: AdjustmentFormProps) {
           control={control}
           name="weightBeforeG"
           label={t('adjustments.weightBefore')}
+          hint={previousWeighing ? hint : undefined}
         />
         <FormWeightField
           control={control}

@@ -14,6 +14,8 @@ export function RootStack() {
     headerShown: false,
     presentation: 'card',
     animation: isMotionReduced ? 'fade' : undefined,
+    // The fade preset would otherwise replace the edge swipe with a downward drag.
+    gestureDirection: 'horizontal',
     cardStyle: { flex: 1, backgroundColor: colors.background },
   };
   return (

@@ -37,11 +37,17 @@ const FOOTER_ACTIONS = {
 
 const STICKY_ROW_INDICES = [1];
 
-function BatchTabs({ batch, initialTab }: { batch: BatchDetail; initialTab: Tab }) {
+function BatchTabs({ batch, linkedTab }: { batch: BatchDetail; linkedTab: Tab }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const closeRoute = useCloseRoute();
-  const [tab, setTab] = useState(initialTab);
+  const [tab, setTab] = useState(linkedTab);
+  // A notification can link to another tab while this screen is open.
+  const [previousLinkedTab, setPreviousLinkedTab] = useState(linkedTab);
+  if (linkedTab !== previousLinkedTab) {
+    setPreviousLinkedTab(linkedTab);
+    setTab(linkedTab);
+  }
   const tabContents: Record<Tab, { rows: Row[]; loadMore?: () => void }> = {
     readings: useReadingRows(batch, tab === 'readings'),
     curves: { rows: [createSingleRow('curves', <CurvesTab batch={batch} />)] },
@@ -123,8 +129,8 @@ export function BatchDetailScreen({ batchId, tab }: { batchId: string; tab?: str
       />
     );
   }
-  const initialTab = TABS.find((value) => value === tab) ?? 'readings';
-  return <BatchTabs key={batchId} batch={query.data} initialTab={initialTab} />;
+  const linkedTab = TABS.find((value) => value === tab) ?? 'readings';
+  return <BatchTabs key={batchId} batch={query.data} linkedTab={linkedTab} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Batch } from '@/lib/model';
+import type { BatchDetail } from '@/lib/batchSummary';
 import { toWeightText } from '@/lib/numberFields';
 import {
   createStageMoveFormSchema,
@@ -12,8 +12,10 @@ import {
   type StageMoveInput,
 } from '@/lib/stageInput';
 import { NEXT_STAGES } from '@/lib/stages';
+import { getUnsavedPosition } from '@/lib/weightLoss';
 import { useStageMoveSnapshot } from '@/state/batches/batchQueries';
 import { moveBatch } from '@/state/batches/stageWrites';
+import { usePreviousWeighing } from '@/state/readings/readingQueries';
 import { useFormatter } from '@/state/settings';
 import { useApp } from '@/state/useApp';
 import { spacing } from '@/theme';
@@ -30,12 +32,14 @@ import { FormWeightField } from '../forms/FormWeightField';
 import { useFinishSheet } from '../forms/useFinishSheet';
 import { useSaveForm } from '../forms/useSaveForm';
 import { TastingFields } from '../journal/TastingFields';
+import { UnusualWeightPrompt } from '../readings/UnusualWeightPrompt';
+import { useWeightEntry } from '../readings/useWeightEntry';
 
 function StageMoveForm({
   batch,
   resumableRuleCount,
 }: {
-  batch: Batch;
+  batch: BatchDetail;
   resumableRuleCount: number;
 }) {
   const { t } = useTranslation();
@@ -56,19 +60,36 @@ function StageMoveForm({
       tastingNote: batch.tastingNote,
     },
     createSchema: (now) => createStageMoveFormSchema(batch, formatter, now),
+    needsConfirmation: () => unusualWeight !== null,
     async save(input) {
       await moveBatch(app, batch.id, input);
       finishSheet({ message: t(`batches.stage.moved.${stage}`) });
     },
   });
   const { control } = form;
+  const [at, weightText] = useWatch({ control, name: ['at', 'baselineWeightG'] });
+  const position = getUnsavedPosition(at);
+  const { unusualWeight } = useWeightEntry(
+    batch,
+    position,
+    weightText,
+    usePreviousWeighing(batch, position),
+  );
   const baselineHint =
     initialWeightG === null
       ? t('batches.stage.baselineHint')
       : t('batches.stage.baselineReplaceHint', { weight: formatter.formatWeight(initialWeightG) });
 
   return (
-    <FormSheet eyebrow={batch.name} title={title} saveLabel={title} saveState={saveState}>
+    <FormSheet
+      eyebrow={batch.name}
+      title={title}
+      saveLabel={title}
+      saveState={saveState}
+      confirmation={
+        unusualWeight && <UnusualWeightPrompt unusualWeight={unusualWeight} saveState={saveState} />
+      }
+    >
       <View style={styles.stages}>
         <IllustrationTile subject={kind} variant={stage} size={72} />
         <Icon icon={ArrowRight} color="textSecondary" />

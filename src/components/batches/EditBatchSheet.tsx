@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createBatchFormSchema, toBatchFormValues } from '@/lib/batchInput';
+import { createBatchFormSchema, pickChangedFields, toBatchFormValues } from '@/lib/batchInput';
 import type { Batch } from '@/lib/model';
 import { useBatchSnapshot } from '@/state/batches/batchQueries';
 import { updateBatch } from '@/state/batches/batchWrites';
@@ -22,7 +22,7 @@ function EditBatchForm({ batch }: { batch: Batch }) {
     defaultValues: toBatchFormValues(batch, formatter),
     createSchema: (now) => createBatchFormSchema(formatter, now, batch),
     async save(input) {
-      await updateBatch(app, batch.id, input);
+      await updateBatch(app, batch.id, pickChangedFields(input, batch));
       finishSheet({ message: t('common.changesSaved') });
     },
   });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Scale from 'lucide-react-native/icons/scale';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { joinParts } from '@/lib/recordText';
 import { formatDueText, getTaskName } from '@/lib/reminderText';
 import { useNow } from '@/state/minute';
 import { useFormatter } from '@/state/settings';
+import { useServices } from '@/state/useApp';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -24,6 +26,8 @@ import { ProgressFigure } from './ProgressFigure';
 import { getBatchPath } from '../common/navigation';
 import { useCompleteReminder } from '../reminders/useCompleteReminder';
 
+const DOUBLE_TAP_MS = 400;
+
 /** The batch with the most overdue task, `rule`. */
 export function FeaturedBatchCard({ batch, rule }: { batch: BatchSummary; rule: ReminderRule }) {
   const { t } = useTranslation();
@@ -35,6 +39,15 @@ export function FeaturedBatchCard({ batch, rule }: { batch: BatchSummary; rule: 
   const status = formatRowStatus(batch, formatter, now);
   const figureText = progress.figure + progress.targetSuffix;
   const task = getTaskName(rule);
+  const { clock } = useServices();
+  const lastDoneMs = useRef(-Infinity);
+
+  // After Done the next batch takes this card, and a double tap would complete its task too.
+  function handleDone() {
+    if (clock.getMonotonicMs() - lastDoneMs.current < DOUBLE_TAP_MS) return;
+    lastDoneMs.current = clock.getMonotonicMs();
+    completeReminder(rule);
+  }
 
   return (
     <Card tone={KIND_TONES[kind]} style={styles.stack}>
@@ -44,7 +57,7 @@ export function FeaturedBatchCard({ batch, rule }: { batch: BatchSummary; rule: 
         style={styles.stack}
       >
         <View style={styles.header}>
-          <IllustrationTile subject={kind} variant={stage} shape="outlined" />
+          <IllustrationTile subject={kind} variant={stage} shape="outlined" isHiddenWhenNarrow />
           <View style={styles.texts}>
             <Text variant="heading" color="onPrimary">
               {name}
@@ -55,7 +68,11 @@ export function FeaturedBatchCard({ batch, rule }: { batch: BatchSummary; rule: 
           </View>
         </View>
         <ProgressFigure progress={progress} variant="figureLarge" isOnFeaturedCard />
-        {progress.bar && <ProgressBar {...progress.bar} tone="ink" />}
+        {progress.bar && (
+          <View aria-hidden>
+            <ProgressBar {...progress.bar} tone="ink" />
+          </View>
+        )}
       </PressableSurface>
       <View style={styles.taskLine}>
         <View style={styles.taskTexts}>
@@ -80,7 +97,7 @@ export function FeaturedBatchCard({ batch, rule }: { batch: BatchSummary; rule: 
             icon={Check}
             label={t('reminders.done')}
             accessibilityLabel={t('batches.doneFor', { task, name })}
-            onPress={() => completeReminder(rule)}
+            onPress={handleDone}
           />
         </View>
       </View>

@@ -33,9 +33,11 @@ function NewBatchForm({ initialTemplate }: { initialTemplate: Template }) {
   const app = useApp();
   const formatter = useFormatter();
   const [template, setTemplate] = useState(initialTemplate);
-  const templateInput = createInputFromTemplate(template, useNow());
+  const today = useNow();
+  const templateInput = createInputFromTemplate(template, today);
+  const templateValues = toBatchFormValues(templateInput, formatter);
   const { form, saveState } = useSaveForm({
-    defaultValues: toBatchFormValues(templateInput, formatter),
+    defaultValues: templateValues,
     createSchema: (now) => createBatchFormSchema(formatter, now, templateInput),
     async save(input) {
       const batch = await createBatch(
@@ -49,7 +51,8 @@ function NewBatchForm({ initialTemplate }: { initialTemplate: Template }) {
   });
 
   function changeTemplate(nextTemplate: Template) {
-    const values = applyTemplateChange(form.getValues(), template, nextTemplate, formatter);
+    const nextValues = toBatchFormValues(createInputFromTemplate(nextTemplate, today), formatter);
+    const values = applyTemplateChange(form.getValues(), templateValues, nextValues);
     form.reset(values, { keepDefaultValues: true });
     setTemplate(nextTemplate);
   }

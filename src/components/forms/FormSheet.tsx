@@ -4,7 +4,7 @@ import { SaveButton } from './SaveButton';
 import type { SaveState } from './useSaveForm';
 import { RouteSheet, type RouteSheetProps } from '../common/RouteSheet';
 
-interface FormSheetProps extends Omit<RouteSheetProps, 'footer' | 'hasUnsavedChanges'> {
+interface FormSheetProps extends Omit<RouteSheetProps, 'footer'> {
   saveState: SaveState;
   saveLabel: string;
   /** Replaces the save button while `saveState.isConfirming`. */
@@ -15,7 +15,7 @@ export function FormSheet({ saveState, saveLabel, confirmation, ...sheetProps }:
   return (
     <RouteSheet
       {...sheetProps}
-      hasUnsavedChanges={saveState.isDirty}
+      hasUnsavedChanges={saveState.isDirty || sheetProps.hasUnsavedChanges}
       footer={
         saveState.isConfirming ? confirmation : <SaveButton label={saveLabel} state={saveState} />
       }

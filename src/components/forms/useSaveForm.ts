@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -7,6 +6,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { PlanRequiredError, ValidationError } from '@/lib/errors';
 import { useApp } from '@/state/useApp';
 
+import { resolveForm } from './resolveForm';
 import { openPaywall } from '../common/navigation';
 import { getWriteErrorMessage } from '../common/writeErrors';
 
@@ -42,8 +42,7 @@ export function useSaveForm<Values extends FieldValues, Input>({
   const { playSuccess } = useHaptics();
   const form = useForm<Values, unknown, Input>({
     defaultValues,
-    resolver: (...resolverArguments) =>
-      zodResolver(createSchema(clock.now()))(...resolverArguments),
+    resolver: (values) => resolveForm(createSchema(clock.now()), values),
   });
   const hasStartedSaving = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -14,6 +14,7 @@ import {
   toReadingFormValues,
 } from '@/lib/readingInput';
 import { getUnsavedPosition } from '@/lib/weightLoss';
+import { useBatch } from '@/state/batches/batchQueries';
 import { usePreviousWeighing, useReadingSnapshot } from '@/state/readings/readingQueries';
 import { addReading, deleteReading, updateReading } from '@/state/readings/readingWrites';
 import { useFormatter } from '@/state/settings';
@@ -22,7 +23,7 @@ import { FieldRow } from '@/ui/FieldRow';
 
 import { deleteReadingWithUndo } from './deleteReadingWithUndo';
 import { UnusualWeightPrompt } from './UnusualWeightPrompt';
-import { useWeightEntry } from './useWeightEntry';
+import { type UnusualWeight, useWeightEntry } from './useWeightEntry';
 import { getAdjustmentPath } from '../adjustments/adjustmentPath';
 import { SheetLoader } from '../common/SheetLoader';
 import { DeleteButton } from '../forms/DeleteButton';
@@ -47,7 +48,8 @@ function ReadingForm({ batch, reading }: { batch: BatchSummary; reading: Reading
   const { form, saveState } = useSaveForm<ReadingFormValues, ReadingInput>({
     defaultValues: toReadingFormValues(storedInput, formatter),
     createSchema: (now) => createReadingFormSchema({ ...rules, now }, storedInput),
-    needsConfirmation: (input) => input.weightG !== storedInput.weightG && weightEntry.isUnusual,
+    needsConfirmation: (input) =>
+      input.weightG !== storedInput.weightG && weightEntry.unusualWeight !== null,
     async save(input) {
       if (reading) {
         await updateReading(app, reading.id, input);
@@ -61,15 +63,18 @@ function ReadingForm({ batch, reading }: { batch: BatchSummary; reading: Reading
   const { control } = form;
   const [takenAt, weightText] = useWatch({ control, name: ['takenAt', 'weightG'] });
   const position = reading ? { takenAt, sequence: reading.sequence } : getUnsavedPosition(takenAt);
-  const previousWeighing = usePreviousWeighing(batch, position);
-  const weightEntry = useWeightEntry(batch, position, weightText, previousWeighing);
-  const { weightG, previousWeightG } = weightEntry;
+  // An adjustment can be saved while this form is open.
+  const currentBatch = useBatch(batch.id).data ?? batch;
+  const previousWeighing = usePreviousWeighing(currentBatch, position);
+  const weightEntry = useWeightEntry(currentBatch, position, weightText, previousWeighing);
 
   /** Moves the weight to an adjustment. Other typed values stay in this form, below that one. */
-  function openAdjustment() {
+  function openAdjustment(unusualWeight: UnusualWeight) {
     const { tempC, humidityPct, ph, note } = form.getValues();
-    const path = getAdjustmentPath(batch.id, { takenAt, previousWeightG, weightG });
+    const weighing = { takenAt, weightG: unusualWeight.weightG };
+    const path = getAdjustmentPath(batch.id, weighing, unusualWeight.previousWeighing);
     saveState.cancelConfirmation();
+    form.resetField('weightG');
     if (reading || tempC || humidityPct || ph || note) router.navigate(path);
     else router.replace(path);
   }
@@ -81,13 +86,10 @@ function ReadingForm({ batch, reading }: { batch: BatchSummary; reading: Reading
       saveLabel={t('readings.save')}
       saveState={saveState}
       confirmation={
-        weightG !== null &&
-        previousWeightG !== null && (
+        weightEntry.unusualWeight && (
           <UnusualWeightPrompt
-            weightG={weightG}
-            previousWeightG={previousWeightG}
-            onSave={saveState.confirm}
-            onCorrect={saveState.cancelConfirmation}
+            unusualWeight={weightEntry.unusualWeight}
+            saveState={saveState}
             onAdjust={openAdjustment}
           />
         )

@@ -7,18 +7,23 @@ import { Button } from '@/ui/Button';
 import { FieldRow } from '@/ui/FieldRow';
 import { Text } from '@/ui/Text';
 
+import type { UnusualWeight } from './useWeightEntry';
+import type { SaveState } from '../forms/useSaveForm';
+
 interface UnusualWeightPromptProps {
-  weightG: number;
-  previousWeightG: number;
-  onSave: () => void;
-  onCorrect: () => void;
-  onAdjust: () => void;
+  unusualWeight: UnusualWeight;
+  saveState: SaveState;
+  onAdjust?: (unusualWeight: UnusualWeight) => void;
 }
 
-export function UnusualWeightPrompt(props: UnusualWeightPromptProps) {
+export function UnusualWeightPrompt({
+  unusualWeight,
+  saveState,
+  onAdjust,
+}: UnusualWeightPromptProps) {
   const { t } = useTranslation();
   const { formatWeight } = useFormatter();
-  const title = t('readings.unusual.title', { weight: formatWeight(props.weightG) });
+  const title = t('readings.unusual.title', { weight: formatWeight(unusualWeight.weightG) });
   useAnnouncement(title);
   return (
     <>
@@ -27,7 +32,9 @@ export function UnusualWeightPrompt(props: UnusualWeightPromptProps) {
           {title}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {t('readings.unusual.message', { previousWeight: formatWeight(props.previousWeightG) })}
+          {t('readings.unusual.message', {
+            previousWeight: formatWeight(unusualWeight.previousWeighing.weightG),
+          })}
         </Text>
       </View>
       <FieldRow>
@@ -35,11 +42,17 @@ export function UnusualWeightPrompt(props: UnusualWeightPromptProps) {
           size="compact"
           variant="secondary"
           label={t('readings.unusual.correct')}
-          onPress={props.onCorrect}
+          onPress={saveState.cancelConfirmation}
         />
-        <Button size="compact" label={t('readings.unusual.save')} onPress={props.onSave} />
+        <Button size="compact" label={t('readings.unusual.save')} onPress={saveState.confirm} />
       </FieldRow>
-      <Button variant="link" label={t('readings.unusual.adjust')} onPress={props.onAdjust} />
+      {onAdjust && (
+        <Button
+          variant="link"
+          label={t('readings.unusual.adjust')}
+          onPress={() => onAdjust(unusualWeight)}
+        />
+      )}
     </>
   );
 }

@@ -12,6 +12,11 @@ import { useNow } from '@/state/minute';
 import { useFormatter } from '@/state/settings';
 import { Badge } from '@/ui/Badge';
 
+export interface UnusualWeight {
+  weightG: number;
+  previousWeighing: Weighing;
+}
+
 /** What a weight field shows and checks while the user types `weightText` for `position`. */
 export function useWeightEntry(
   batch: BatchSummary,
@@ -25,14 +30,14 @@ export function useWeightEntry(
   const weightG = parseWeightText(weightText, locale);
   const lossPct = getPreviewLossPct(batch.weightStatus?.model ?? null, position, weightG);
   const firstWeightHint = batch.weightStatus ? undefined : t('readings.firstWeightHint');
+  const isUnusual =
+    weightG !== null &&
+    previousWeighing !== null &&
+    isUnusualWeight(previousWeighing.weightG, weightG);
+  const unusualWeight: UnusualWeight | null = isUnusual ? { weightG, previousWeighing } : null;
 
   return {
-    weightG,
-    previousWeightG: previousWeighing?.weightG ?? null,
-    isUnusual:
-      weightG !== null &&
-      previousWeighing !== null &&
-      isUnusualWeight(previousWeighing.weightG, weightG),
+    unusualWeight,
     hint: previousWeighing
       ? t('readings.previousWeight', {
           weight: formatWeight(previousWeighing.weightG),

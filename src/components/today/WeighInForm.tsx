@@ -30,7 +30,7 @@ import { RouteSheet } from '../common/RouteSheet';
 import { FormWeightField } from '../forms/FormWeightField';
 import { useSaveForm } from '../forms/useSaveForm';
 import { UnusualWeightPrompt } from '../readings/UnusualWeightPrompt';
-import { useWeightEntry } from '../readings/useWeightEntry';
+import { type UnusualWeight, useWeightEntry } from '../readings/useWeightEntry';
 
 interface WeighInFormProps {
   step: WeighInStep;
@@ -51,10 +51,10 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
   const { form, saveState, resetForm } = useSaveForm<WeighInFormValues, { weightG: number }>({
     defaultValues: { weightG: toWeightText(null, formatter.locale) },
     createSchema: () => createWeighInFormSchema(formatter),
-    needsConfirmation: () => weightEntry.isUnusual,
+    needsConfirmation: () => weightEntry.unusualWeight !== null,
     async save(input) {
       const weighing = await saveWeighIn(app, batch.id, input.weightG);
-      onSave(createWeighInResult(batch, weighing, weightEntry.previousWeightG));
+      onSave(createWeighInResult(batch, weighing, latestWeighing?.weightG ?? null));
     },
   });
   const weightText = useWatch({ control: form.control, name: 'weightG' });
@@ -65,7 +65,6 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
     weightText,
     latestWeighing,
   );
-  const { weightG, previousWeightG } = weightEntry;
   const position = t('today.weighIn.position', { stepNumber: index + 1, stepCount });
 
   useAnnouncement(`${batch.name}, ${position}`);
@@ -75,18 +74,16 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
     if (!isLocked) form.setFocus('weightG');
   }, [batch.id, form, isLocked]);
 
-  function openAdjustment() {
+  function openAdjustment({ weightG, previousWeighing }: UnusualWeight) {
     const takenAt = app.services.clock.now().toISOString();
-    saveState.cancelConfirmation();
-    router.navigate(getAdjustmentPath(batch.id, { takenAt, previousWeightG, weightG }));
+    resetForm();
+    router.navigate(getAdjustmentPath(batch.id, { takenAt, weightG }, previousWeighing));
   }
 
-  const confirmation = saveState.isConfirming && weightG !== null && previousWeightG !== null && (
+  const confirmation = saveState.isConfirming && weightEntry.unusualWeight && (
     <UnusualWeightPrompt
-      weightG={weightG}
-      previousWeightG={previousWeightG}
-      onSave={saveState.confirm}
-      onCorrect={saveState.cancelConfirmation}
+      unusualWeight={weightEntry.unusualWeight}
+      saveState={saveState}
       onAdjust={openAdjustment}
     />
   );
@@ -94,7 +91,13 @@ export function WeighInForm({ step, stepCount, onSave, onSkip, onFinishEarly }: 
     <>
       {saveState.saveError ? <Banner tone="error" message={saveState.saveError} /> : null}
       <View style={styles.actions}>
-        <Button variant="secondary" label={t('today.skip')} onPress={onSkip} style={styles.skip} />
+        <Button
+          variant="secondary"
+          label={t('today.skip')}
+          disabled={saveState.isDirty}
+          onPress={onSkip}
+          style={styles.skip}
+        />
         {/* Disabled while empty, so that the second tap of a double tap does nothing. */}
         <Button
           label={t(index + 1 < stepCount ? 'today.weighIn.next' : 'today.weighIn.finish')}

@@ -3,7 +3,6 @@ export const common = {
   pro: 'Pro',
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   change: 'Change',
   edit: 'Edit',
   delete: 'Delete',

@@ -17,7 +17,7 @@ export const recipes = {
     body: 'Ingredients and method',
     bodyPlaceholder: 'In your own words, or where to find it',
     reminders: 'Default reminders',
-    remindersHint: 'Each new batch gets these at 09:00, counted from its start date.',
+    remindersHint: 'Each new batch gets these in the morning, counted from its start date.',
     reminder: 'Reminder {{number}}',
     addReminder: 'Add reminder',
     removeReminder: 'Remove reminder {{number}}',

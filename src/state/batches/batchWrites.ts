@@ -16,6 +16,7 @@ import { type TastingInput, tastingSchema } from '@/lib/stageInput';
 
 import type { AppContext } from '../appContext';
 import { requireBatchCapacity, requirePaidPlan } from '../plan';
+import { requirePositiveNetWeights } from '../readings/entryRules';
 import {
   deactivateBatchRules,
   insertRulesFromTemplates,
@@ -75,11 +76,18 @@ async function moveStartDate(app: AppContext, db: Db, batch: Batch, startedAt: L
   return batch.stage === 'prep' ? startTime : batch.stageChangedAt;
 }
 
-export function updateBatch(app: AppContext, batchId: string, input: BatchInput): Promise<void> {
+export function updateBatch(
+  app: AppContext,
+  batchId: string,
+  changes: Partial<BatchInput>,
+): Promise<void> {
   const now = app.services.clock.now();
   return commitWrite(app, ['batches'], async (db) => {
     const batch = await getBatch(db, batchId);
-    const values = parseInput(createBatchSchema(getFormatter(app), now, batch.startedAt), input);
+    const values = parseInput(createBatchSchema(getFormatter(app), now, batch.startedAt), {
+      ...batch,
+      ...changes,
+    });
     const stageChangedAt =
       values.startedAt === batch.startedAt
         ? batch.stageChangedAt
@@ -90,9 +98,9 @@ export function updateBatch(app: AppContext, batchId: string, input: BatchInput)
       ...batch,
       ...values,
       stageChangedAt,
-      baselineAt: values.initialWeightG === null ? null : batch.baselineAt,
       updatedAt: now.toISOString(),
     });
+    await requirePositiveNetWeights(app, db, batchId, 'initialWeightG');
   });
 }
 

@@ -9,6 +9,7 @@ import {
   loadBatch,
 } from '../../../tests/support/fixtures';
 import { createTestApp } from '../../../tests/support/testDevice';
+import { saveAdjustment } from '../readings/adjustmentWrites';
 
 it('writes one stage event for each move, Reopen included', async () => {
   const { app, testDatabase } = await createTestApp();
@@ -81,4 +82,17 @@ describe('a weight at the move to aging', () => {
 
     expect(getEntryLossPct(batch.weightStatus, readings[0])).toBeNull();
   });
+});
+
+it('leaves a coating from prep out of the weight at the move to aging', async () => {
+  const { app } = await createTestApp();
+  const { id } = await createBatchFixture(app, { initialWeightG: 2000 });
+  const coating = { type: 'coating', weightBeforeG: 1700, weightAfterG: 1850, note: '' };
+  await saveAdjustment(app, id, { ...coating, takenAt: '2026-12-10T10:00:00.000Z' });
+  const move = { at: '2026-12-15T10:00:00.000Z', baselineWeightG: 1850 };
+
+  await moveBatch(app, id, createStageMoveInput('aging', move));
+  await createReadingFixture(app, id, { weightG: 1340 });
+
+  expect((await loadBatch(app, id)).weightStatus.lossPct).toBe(30);
 });

@@ -11,6 +11,7 @@ import { getInitialWeightTime } from '@/lib/weightLoss';
 
 import type { AppContext } from '../appContext';
 import { requireBatchCapacity } from '../plan';
+import { requirePositiveNetWeights } from '../readings/entryRules';
 import { deactivateBatchRules, resumeBatchRules } from '../reminders/batchReminders';
 import { getFormatter } from '../settings';
 import { commitWrite } from '../writes';
@@ -57,6 +58,7 @@ export function moveBatch(app: AppContext, batchId: string, input: StageMoveInpu
     }
 
     await updateBatchRow(db, movedBatch);
+    if (toStage === 'aging') await requirePositiveNetWeights(app, db, batchId, 'baselineWeightG');
     const id = app.services.createId();
     await insertStageEvent(db, { id, batchId, fromStage: batch.stage, toStage, at });
   });

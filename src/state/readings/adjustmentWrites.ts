@@ -38,7 +38,8 @@ export function saveAdjustment(
       batchId,
       sequence: storedAdjustment?.sequence ?? (await allocateSequence(db, batchId)),
     };
-    await requireAfterBaseline(app, db, adjustment);
+    if (adjustment.takenAt !== storedAdjustment?.takenAt)
+      await requireAfterBaseline(app, db, adjustment);
     await upsertAdjustment(db, adjustment);
     await requirePositiveNetWeights(app, db, batchId, 'weightAfterG');
     return adjustment;
