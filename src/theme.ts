@@ -157,6 +157,8 @@ export interface Theme {
   colors: Palette;
   isDark: boolean;
   textScale: 1 | 1.25;
+  /** The limit that TextScaleLimit sets on `textScale` times the system font scale. */
+  maxTextScale?: number;
   targetSize: 44 | 56;
   hapticsEnabled: boolean;
   isMotionReduced: boolean;

@@ -4,6 +4,7 @@ import type { SqlConnection } from '@/lib/sqlConnection';
 
 import type { Scenario } from '../scenario';
 import { insertLargeData } from './largeData';
+import { extendNames } from './longNames';
 import { insertSampleData } from './sampleData';
 
 async function dropAllTables(connection: SqlConnection): Promise<void> {
@@ -31,6 +32,7 @@ export async function seedDatabase(
     });
     if (scenario.scenario === 'sample') await insertSampleData(db, now);
     else await insertLargeData(db, scenario, now);
+    if (scenario.longNames) await extendNames(db, scenario.longNames);
   });
   await database.checkpoint();
 }

@@ -6,3 +6,8 @@ import { useTheme } from './useTheme';
 export function useTextScale(): number {
   return useWindowDimensions().fontScale * useTheme().textScale;
 }
+
+/** The window width divided by the text scale: how much text fits on a line. */
+export function useUnscaledWidth(): number {
+  return useWindowDimensions().width / useTextScale();
+}

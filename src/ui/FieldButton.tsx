@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/useIsLayoutNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 
@@ -34,6 +35,7 @@ export function FieldButton({
   onPress,
 }: FieldButtonProps) {
   const theme = useTheme();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <Field label={label} error={error} hint={hint} isLabelHidden={isLabelHidden}>
       <PressableSurface
@@ -45,11 +47,11 @@ export function FieldButton({
           styles.box,
         ]}
       >
-        {icon && <Icon icon={icon} />}
+        {icon && !isNarrow && <Icon icon={icon} />}
         <Text variant="detailStrong" style={styles.value}>
           {value}
         </Text>
-        {actionLabel ? (
+        {actionLabel && !isNarrow ? (
           <Text variant="captionStrong" color="accent">
             {actionLabel}
           </Text>

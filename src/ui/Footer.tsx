@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { OUTLINE_WIDTH, spacing } from '@/theme';
 
+import { PINNED_TEXT_SCALES, TextScaleLimit } from './TextScaleLimit';
+
 export function Footer({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -19,7 +21,7 @@ export function Footer({ children }: { children: ReactNode }) {
         },
       ]}
     >
-      {children}
+      <TextScaleLimit maxScale={PINNED_TEXT_SCALES.control}>{children}</TextScaleLimit>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/useIsLayoutNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 
@@ -34,18 +35,19 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const { targetSize } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
   const color = tone === 'danger' ? 'error' : 'text';
   const rowStyle = [styles.row, { minHeight: targetSize + spacing.md }];
   const content = (
     <>
-      {leading}
-      {icon && <Icon icon={icon} color={color} />}
+      {!isNarrow && leading}
+      {!isNarrow && icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
         <Text variant="detailStrong" color={color}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="textSecondary">
+          <Text variant={leading ? 'detail' : 'caption'} color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

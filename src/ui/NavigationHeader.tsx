@@ -2,12 +2,16 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUnscaledWidth } from '@/hooks/useTextScale';
 import { spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALES, TextScaleLimit } from './TextScaleLimit';
 
-const MAX_LARGE_TITLE_LENGTH = 18;
+/** The unscaled window width that the buttons take, and that each character of a large title takes. */
+const BUTTONS_WIDTH = 152;
+const LARGE_CHARACTER_WIDTH = 14.5;
 
 interface NavigationHeaderProps {
   title: string;
@@ -17,19 +21,22 @@ interface NavigationHeaderProps {
 }
 
 export function NavigationHeader({ title, backLabel, onBack, trailing }: NavigationHeaderProps) {
+  const fitsLargeTitle = BUTTONS_WIDTH + title.length * LARGE_CHARACTER_WIDTH <= useUnscaledWidth();
   return (
-    <View style={styles.header}>
-      <IconButton icon={ArrowLeft} label={backLabel} onPress={onBack} />
-      <Text
-        role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {trailing}
-    </View>
+    <TextScaleLimit maxScale={PINNED_TEXT_SCALES.header}>
+      <View style={styles.header}>
+        <IconButton icon={ArrowLeft} label={backLabel} onPress={onBack} />
+        <Text
+          role="heading"
+          variant={fitsLargeTitle ? 'title' : 'heading'}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {trailing}
+      </View>
+    </TextScaleLimit>
   );
 }
 
@@ -41,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Footer } from './Footer';
+import { NarrowLayoutProvider } from './NarrowLayoutProvider';
 
 interface ScreenProps {
   children: ReactNode;
@@ -24,10 +25,10 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const content = (
-    <>
+    <NarrowLayoutProvider>
       <View style={styles.fill}>{children}</View>
       {footer ? <Footer>{footer}</Footer> : null}
-    </>
+    </NarrowLayoutProvider>
   );
 
   return (

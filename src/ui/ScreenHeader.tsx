@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Text } from './Text';
+import { PINNED_TEXT_SCALES, TextScaleLimit } from './TextScaleLimit';
 
 interface ScreenHeaderProps {
   title: string;
@@ -13,15 +14,17 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, eyebrow, trailing }: ScreenHeaderProps) {
   return (
-    <View style={styles.header}>
-      <View style={styles.texts}>
-        {eyebrow ? <Text variant="label">{eyebrow}</Text> : null}
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
+    <TextScaleLimit maxScale={PINNED_TEXT_SCALES.header}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          {eyebrow ? <Text variant="label">{eyebrow}</Text> : null}
+          <Text role="heading" variant="display">
+            {title}
+          </Text>
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </TextScaleLimit>
   );
 }
 

@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-
     columnGap: spacing.md,
   },
   title: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md },

@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '@/hooks/useHaptics';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useUnscaledWidth } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALES } from './TextScaleLimit';
 
 /** The window width that four segments need in one row at a text scale of 1. */
 const MIN_FOUR_SEGMENT_WIDTH = 300;
@@ -26,9 +27,9 @@ export function SegmentedControl<T>({
   onChange,
   role = 'radiogroup',
 }: SegmentedControlProps<T>) {
-  const { colors, isDark, targetSize } = useTheme();
+  const { colors, isDark, targetSize, textScale } = useTheme();
   const { playSelection } = useHaptics();
-  const unscaledWidth = useWindowDimensions().width / useTextScale();
+  const unscaledWidth = useUnscaledWidth();
   const isTabList = role === 'tablist';
   const isDense = options.length > 3;
   const hasTwoColumns = options.length === 2 || (isDense && unscaledWidth < MIN_FOUR_SEGMENT_WIDTH);
@@ -66,6 +67,7 @@ export function SegmentedControl<T>({
               variant={isDense ? 'captionStrong' : 'detailStrong'}
               color={isSelected ? 'text' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={isTabList ? PINNED_TEXT_SCALES.control / textScale : undefined}
             >
               {option.label}
             </Text>

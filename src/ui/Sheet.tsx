@@ -24,6 +24,7 @@ import { motion, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { animations } from './animations';
 import { DiscardPrompt, type DiscardPromptTexts } from './DiscardPrompt';
 import { Footer } from './Footer';
+import { NarrowLayoutProvider } from './NarrowLayoutProvider';
 import { SheetHeader } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
 
@@ -157,7 +158,7 @@ export function Sheet({
               translationStyle,
             ]}
           >
-            <View style={isScrollable ? styles.shrink : styles.fill}>
+            <View aria-hidden={isPromptVisible} style={isScrollable ? styles.shrink : styles.fill}>
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
                   <SheetHeader
@@ -168,11 +169,13 @@ export function Sheet({
                   />
                 </View>
               </GestureDetector>
-              {isScrollable ? (
-                <SheetScrollView scrollRef={scrollRef}>{children}</SheetScrollView>
-              ) : (
-                <View style={styles.fill}>{children}</View>
-              )}
+              <NarrowLayoutProvider>
+                {isScrollable ? (
+                  <SheetScrollView scrollRef={scrollRef}>{children}</SheetScrollView>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+              </NarrowLayoutProvider>
               {isPromptVisible && (
                 <Pressable
                   accessible={false}

@@ -6,6 +6,7 @@ import { radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALES, TextScaleLimit } from './TextScaleLimit';
 
 interface SheetHeaderProps {
   title: string;
@@ -17,22 +18,24 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, eyebrow, closeLabel, onClose }: SheetHeaderProps) {
   const { colors } = useTheme();
   return (
-    <View style={styles.header}>
-      {onClose && <View style={[styles.handle, { backgroundColor: colors.divider }]} />}
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          {eyebrow ? (
-            <Text variant="label" numberOfLines={1}>
-              {eyebrow}
+    <TextScaleLimit maxScale={PINNED_TEXT_SCALES.header}>
+      <View style={styles.header}>
+        {onClose && <View style={[styles.handle, { backgroundColor: colors.divider }]} />}
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            {eyebrow ? (
+              <Text variant="label" numberOfLines={1}>
+                {eyebrow}
+              </Text>
+            ) : null}
+            <Text role="heading" variant="title" numberOfLines={3}>
+              {title}
             </Text>
-          ) : null}
-          <Text role="heading" variant="title" numberOfLines={3}>
-            {title}
-          </Text>
+          </View>
+          {onClose && <IconButton icon={X} label={closeLabel} variant="muted" onPress={onClose} />}
         </View>
-        {onClose && <IconButton icon={X} label={closeLabel} variant="muted" onPress={onClose} />}
       </View>
-    </View>
+    </TextScaleLimit>
   );
 }
 

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName, TextVariant } from '@/theme';
 
-import { getTextStyle, MAX_FONT_SCALES } from './textStyles';
+import { getMaxFontScale, getTextStyle } from './textStyles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,13 +21,14 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { colors, textScale } = useTheme();
+  const theme = useTheme();
+  const { colors, textScale } = theme;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={getMaxFontScale(variant, theme)}
       style={[
         getTextStyle(variant, textScale),
-        { color: colors[color], textAlign: align },
+        { color: colors[color], textAlign: align, minWidth: 0 },
         variant === 'label' && !preserveCase && { textTransform: 'uppercase' },
         style,
       ]}

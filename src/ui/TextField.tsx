@@ -3,15 +3,18 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FocusedFieldContext } from '@/hooks/useFocusedFieldScroll';
 import { useIsContentHidden } from '@/hooks/useIsContentHidden';
+import { useUnscaledWidth } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
 import { FIELD_PADDING, getFieldBoxStyle } from './fieldStyles';
 import { Text } from './Text';
-import { getTextStyle, MAX_FONT_SCALES } from './textStyles';
+import { getMaxFontScale, getTextStyle } from './textStyles';
 
 const TEXT_VARIANTS = { text: 'body', figure: 'figure', hero: 'figureLarge' } as const;
+/** Below this unscaled window width, `trailing` would cover the typed value. */
+const MIN_INLINE_TRAILING_WIDTH = 320;
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'children'>, Omit<FieldProps, 'children' | 'ref'> {
@@ -49,7 +52,8 @@ export function TextField({
   // lineHeight is left out because it shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getTextStyle(textVariant, theme.textScale);
   const isInvalid = Boolean(error);
-  const hasInlineSuffix = variant === 'hero' && Boolean(suffix) && !leading;
+  const hasInlineSuffix = variant === 'hero' && Boolean(suffix && inputProps.value) && !leading;
+  const isTrailingInline = useUnscaledWidth() >= MIN_INLINE_TRAILING_WIDTH;
 
   return (
     <Field
@@ -68,7 +72,7 @@ export function TextField({
             aria-invalid={isInvalid}
             accessibilityHint={error ?? hint}
             keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
+            maxFontSizeMultiplier={getMaxFontScale(textVariant, theme)}
             placeholderTextColor={theme.colors.textSecondary}
             cursorColor={theme.colors.accent}
             {...inputProps}
@@ -98,7 +102,7 @@ export function TextField({
             <View style={styles.inlineSuffix}>
               {/* An invisible copy of the value moves the suffix to the end of the typed text. */}
               <Text aria-hidden variant={textVariant} numberOfLines={1} style={styles.valueCopy}>
-                {inputProps.value || inputProps.placeholder || '0'}
+                {inputProps.value}
               </Text>
               <Text color="textSecondary">{suffix}</Text>
             </View>
@@ -109,8 +113,9 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {trailing && isTrailingInline ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
+      {isTrailingInline ? null : trailing}
     </Field>
   );
 }

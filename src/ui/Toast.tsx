@@ -10,6 +10,9 @@ import { animations } from './animations';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
+/** Covers the whole title of a ScreenHeader, which a shorter toast would cut through. */
+const HEADER_COVER_HEIGHT = 70;
+
 interface ToastProps {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -20,8 +23,9 @@ interface ToastProps {
 }
 
 export function Toast({ message, action, onDismiss, isBelowHeader = false }: ToastProps) {
-  const { colors, targetSize } = useTheme();
+  const { colors, targetSize, textScale } = useTheme();
   const insets = useSafeAreaInsets();
+  const minHeight = isBelowHeader ? targetSize + spacing.sm : HEADER_COVER_HEIGHT * textScale;
   useAnnouncement(message);
 
   return (
@@ -40,7 +44,7 @@ export function Toast({ message, action, onDismiss, isBelowHeader = false }: Toa
         accessible={false}
         tabIndex={-1}
         onPress={() => onDismiss()}
-        style={[styles.cell, styles.message, { minHeight: targetSize + spacing.sm }]}
+        style={[styles.cell, styles.message, { minHeight }]}
       >
         <Text role="status" variant="detailStrong" color="paper">
           {message}

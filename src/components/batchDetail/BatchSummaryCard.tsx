@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useTextScale } from '@/hooks/useTextScale';
+import { useUnscaledWidth } from '@/hooks/useTextScale';
 import type { BatchSummary } from '@/lib/batchSummary';
 import { countAgeDays } from '@/lib/stages';
 import { useNow } from '@/state/minute';
@@ -24,13 +24,16 @@ import { getBatchPath } from '../common/navigation';
 
 /** The window width, at a text scale of 1, that fits the figure and the illustration. */
 const MIN_ILLUSTRATED_WIDTH = 370;
+/** The same for the largest figure and its target on one line. */
+const MIN_HERO_FIGURE_WIDTH = 300;
 
 export function BatchSummaryCard({ batch }: { batch: BatchSummary }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
   const openWithinBatchLimit = useOpenWithinBatchLimit();
-  const hasIllustration = useWindowDimensions().width / useTextScale() >= MIN_ILLUSTRATED_WIDTH;
+  const unscaledWidth = useUnscaledWidth();
+  const hasIllustration = unscaledWidth >= MIN_ILLUSTRATED_WIDTH;
   const stagePath = getBatchPath(batch.id, 'stage');
 
   return (
@@ -44,7 +47,7 @@ export function BatchSummaryCard({ batch }: { batch: BatchSummary }) {
             </Text>
             <ProgressFigure
               isOnFeaturedCard
-              variant="figureHero"
+              variant={unscaledWidth >= MIN_HERO_FIGURE_WIDTH ? 'figureHero' : 'figureLarge'}
               progress={getLossProgress(batch, formatter)}
             />
             <Text variant="detail" color="onPrimarySecondary">

@@ -55,7 +55,7 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
         style={styles.content}
       >
         <View style={styles.header}>
-          <IllustrationTile subject={kind} variant={stage} />
+          <IllustrationTile isHiddenWhenNarrow subject={kind} variant={stage} />
           <View style={styles.texts}>
             <View style={styles.titleLine}>
               <Text variant="heading" style={styles.name}>
@@ -74,7 +74,8 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: BatchSummar
         {bar && (
           <View style={styles.progressLine}>
             {figure}
-            <View style={styles.bar}>
+            {/* The card's label already has the figures. */}
+            <View aria-hidden style={styles.bar}>
               <ProgressBar {...bar} />
             </View>
           </View>

@@ -15,6 +15,11 @@ interface ProgressFigureProps {
   isOnFeaturedCard?: boolean;
 }
 
+/** Keeps only the leading space breakable, so that " / 35%" wraps as a whole. */
+function joinSuffixWords(suffix: string): string {
+  return suffix.replace(/(\S) /g, '$1\u00A0');
+}
+
 export function ProgressFigure({ progress, variant, isOnFeaturedCard }: ProgressFigureProps) {
   return (
     <Text variant={variant} color={isOnFeaturedCard ? 'onPrimary' : 'text'}>
@@ -24,7 +29,7 @@ export function ProgressFigure({ progress, variant, isOnFeaturedCard }: Progress
         color={isOnFeaturedCard ? 'onPrimarySecondary' : 'textSecondary'}
         style={{ lineHeight: undefined }}
       >
-        {progress.targetSuffix}
+        {joinSuffixWords(progress.targetSuffix)}
       </Text>
     </Text>
   );

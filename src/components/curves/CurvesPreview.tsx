@@ -58,9 +58,7 @@ export function CurvesPreview({ curves }: { curves: Curve[] }) {
           curve={hasEnoughPoints(lossCurve) ? lossCurve : { ...lossCurve, ...ILLUSTRATION }}
         />
       )}
-      <View style={styles.offer}>
-        <CurvesUpgradeCard />
-      </View>
+      <CurvesUpgradeCard />
     </View>
   );
 }
@@ -70,5 +68,4 @@ const styles = StyleSheet.create({
   // A native blur ignores borderRadius unless a parent clips it.
   clip: { overflow: 'hidden', borderRadius: radii.card - OUTLINE_WIDTH },
   content: { padding: spacing.lg },
-  offer: { paddingHorizontal: spacing.md },
 });

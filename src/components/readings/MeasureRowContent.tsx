@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/useIsLayoutNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { useNow } from '@/state/minute';
 import { useFormatter } from '@/state/settings';
@@ -27,14 +28,15 @@ export function MeasureRowContent({
   ...pressableProps
 }: MeasureRowContentProps) {
   const { targetSize } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
   const { formatDayAndTime, formatWeight, formatLoss } = useFormatter();
   const now = useNow();
   return (
     <PressableSurface
       {...pressableProps}
-      style={[styles.row, { minHeight: targetSize + spacing.md }]}
+      style={[styles.row, isNarrow && styles.stackedRow, { minHeight: targetSize + spacing.md }]}
     >
-      <View style={styles.texts}>
+      <View style={!isNarrow && styles.texts}>
         <Text variant="detailStrong">{formatDayAndTime(takenAt, now)}</Text>
         {details ? (
           <Text variant="detail" color="textSecondary">
@@ -48,7 +50,7 @@ export function MeasureRowContent({
         ) : null}
       </View>
       {weightG !== null && (
-        <View style={styles.figures}>
+        <View style={isNarrow ? styles.stackedFigures : styles.figures}>
           <Text variant="figureSmall">{formatWeight(weightG)}</Text>
           {lossPct !== null && (
             <Text variant="detail" color="textSecondary">
@@ -68,6 +70,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+  },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  stackedFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
   },
   texts: { flex: 1 },
   figures: { alignItems: 'flex-end', alignSelf: 'flex-start', maxWidth: '50%' },

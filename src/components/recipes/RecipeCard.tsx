@@ -35,7 +35,7 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
         style={styles.stack}
       >
         <View style={styles.header}>
-          <IllustrationTile subject={kind} variant="ready" />
+          <IllustrationTile isHiddenWhenNarrow subject={kind} variant="ready" />
           <View style={styles.texts}>
             <Text variant="heading">{name}</Text>
             <Text variant="detail" color="textSecondary">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/useIsLayoutNarrow';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { Batch } from '@/lib/model';
@@ -19,6 +20,7 @@ interface PaperCoverProps {
 
 export function PaperCover({ cover, batch: { kind, stage } }: PaperCoverProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
   const figureWidth = useTextScale() > MAX_TWO_COLUMN_TEXT_SCALE ? '100%' : '50%';
   const { title, subtitle, figures, targets } = cover;
   return (
@@ -35,7 +37,7 @@ export function PaperCover({ cover, batch: { kind, stage } }: PaperCoverProps) {
             {title}
           </Text>
         </View>
-        <Illustration subject={kind} variant={stage} size={60} />
+        {!isNarrow && <Illustration subject={kind} variant={stage} size={60} />}
       </View>
       <View
         style={[styles.card, { backgroundColor: colors[`${kind}Tile`], borderColor: colors.ink }]}

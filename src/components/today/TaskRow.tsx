@@ -50,7 +50,12 @@ export const TaskRow = memo(function TaskRow({ task, isExpanded, onExpand }: Tas
           onPress={() => onExpand(isExpanded ? null : getTaskKey(task))}
           style={styles.content}
         >
-          <IllustrationTile subject={batch.kind} variant={batch.stage} size={44} />
+          <IllustrationTile
+            isHiddenWhenNarrow
+            subject={batch.kind}
+            variant={batch.stage}
+            size={44}
+          />
           <View style={styles.texts}>
             <View style={styles.titleLine}>
               <Text

@@ -27,7 +27,7 @@ function ResultRow({ result }: { result: WeighInResult }) {
   ]);
   return (
     <View accessible style={styles.row}>
-      <IllustrationTile subject={batch.kind} variant={batch.stage} size={44} />
+      <IllustrationTile isHiddenWhenNarrow subject={batch.kind} variant={batch.stage} size={44} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="detailStrong" style={styles.name}>

@@ -5,8 +5,12 @@ import type { WidgetContent, WidgetRow } from '@/lib/widgetSnapshot';
 import { radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+import { TextScaleLimit } from '@/ui/TextScaleLimit';
 
 import { KIND_TONES } from '../batches/batchText';
+
+/** A widget has a fixed width, and larger text would leave its names unreadable. */
+const MAX_ROW_TEXT_SCALE = 1.3;
 
 function PreviewRow({ row }: { row: WidgetRow }) {
   const { colors } = useTheme();
@@ -37,9 +41,11 @@ export function WidgetPreview({ label, content }: { label: string; content: Widg
     <View style={styles.preview}>
       <Text variant="label">{label}</Text>
       <Card style={styles.card}>
-        {content.rows.map((row) => (
-          <PreviewRow key={row.url} row={row} />
-        ))}
+        <TextScaleLimit maxScale={MAX_ROW_TEXT_SCALE}>
+          {content.rows.map((row) => (
+            <PreviewRow key={row.url} row={row} />
+          ))}
+        </TextScaleLimit>
         {content.rows.length === 0 && (
           <View>
             <Text variant="caption" color="textSecondary">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/useIsLayoutNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { OUTLINE_WIDTH } from '@/theme';
 
@@ -8,6 +9,8 @@ import { Illustration, type IllustrationProps } from './Illustration';
 interface IllustrationTileProps extends Omit<IllustrationProps, 'size'> {
   size?: number;
   shape?: 'tinted' | 'outlined' | 'circle';
+  /** For a tile beside a name, which needs the width in a narrow layout. */
+  isHiddenWhenNarrow?: boolean;
 }
 
 export function IllustrationTile({
@@ -15,8 +18,12 @@ export function IllustrationTile({
   variant,
   size = 54,
   shape = 'tinted',
+  isHiddenWhenNarrow = false,
 }: IllustrationTileProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
+  if (isNarrow && isHiddenWhenNarrow) return null;
+
   const isCircle = shape === 'circle';
   return (
     <View
