@@ -39,7 +39,7 @@ export function Field({
           {error}
         </Text>
       ) : null}
-      {hint ? (
+      {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>

@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { PINNED_TEXT_SCALES, TextScaleLimit } from './TextScaleLimit';
 
+/** A longer title is a batch name, which at full size would crowd out the form. */
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 interface SheetHeaderProps {
   title: string;
   eyebrow?: string;
@@ -28,7 +31,11 @@ export function SheetHeader({ title, eyebrow, closeLabel, onClose }: SheetHeader
                 {eyebrow}
               </Text>
             ) : null}
-            <Text role="heading" variant="title" numberOfLines={3}>
+            <Text
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              numberOfLines={3}
+            >
               {title}
             </Text>
           </View>

@@ -10,6 +10,7 @@ import { motion, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { Icon, type IconComponent } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
+import { PINNED_TEXT_SCALES } from './TextScaleLimit';
 
 const MAX_BADGE_COUNT = 99;
 const BAR_PADDING = spacing.xs;
@@ -107,7 +108,7 @@ export function TabBar<Key extends string>({ tabs, selectedKey, onSelect }: TabB
                 variant="captionStrong"
                 color={isSelected ? 'primary' : 'onTabBar'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4 / textScale}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALES.control / textScale}
               >
                 {label}
               </Text>

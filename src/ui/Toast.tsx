@@ -34,7 +34,7 @@ export function Toast({ message, action, onDismiss, isBelowHeader = false }: Toa
         styles.toast,
         animations.fadeIn,
         {
-          top: insets.top + spacing.sm + (isBelowHeader ? targetSize + spacing.gutter : 0),
+          top: insets.top + spacing.sm + (isBelowHeader ? targetSize + spacing.md : 0),
           backgroundColor: colors.toast,
         },
       ]}

@@ -10,7 +10,10 @@ const MAX_TEXT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 /** The `maxFontSizeMultiplier` of a variant. It applies on top of the theme's `textScale`. */
-export function getMaxFontScale(variant: TextVariant, { textScale, maxTextScale }: Theme) {
+export function getMaxFontScale(
+  variant: TextVariant,
+  { textScale, maxTextScale }: Pick<Theme, 'textScale' | 'maxTextScale'>,
+) {
   const limit = Math.min(MAX_TEXT_SCALES[variant] ?? Infinity, maxTextScale ?? Infinity);
   // React Native ignores a multiplier below 1.
   return limit === Infinity ? undefined : Math.max(limit / textScale, 1);

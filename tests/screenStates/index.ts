@@ -1,3 +1,4 @@
+import { appStates } from './app';
 import { batchesStates } from './batches';
 import { curvesStates } from './curves';
 import { lockStates } from './lock';
@@ -18,4 +19,5 @@ export const SCREEN_STATES = [
   ...pdfStates,
   ...lockStates,
   ...widgetsStates,
+  ...appStates,
 ];

@@ -1,3 +1,4 @@
+import { NO_VALUE } from '@/lib/formatter';
 import type { TextVariant } from '@/theme';
 import { Text } from '@/ui/Text';
 
@@ -21,12 +22,14 @@ function joinSuffixWords(suffix: string): string {
 }
 
 export function ProgressFigure({ progress, variant, isOnFeaturedCard }: ProgressFigureProps) {
+  const primaryColor = isOnFeaturedCard ? 'onPrimary' : 'text';
+  const secondaryColor = isOnFeaturedCard ? 'onPrimarySecondary' : 'textSecondary';
   return (
-    <Text variant={variant} color={isOnFeaturedCard ? 'onPrimary' : 'text'}>
+    <Text variant={variant} color={progress.figure === NO_VALUE ? secondaryColor : primaryColor}>
       {progress.figure}
       <Text
         variant={TARGET_VARIANTS[variant]}
-        color={isOnFeaturedCard ? 'onPrimarySecondary' : 'textSecondary'}
+        color={secondaryColor}
         style={{ lineHeight: undefined }}
       >
         {joinSuffixWords(progress.targetSuffix)}

@@ -14,9 +14,7 @@ export function NoBatchesCard() {
       tone="primary"
       title={t('today.noBatchesTitle')}
       message={t('today.noBatchesMessage')}
-      illustration={
-        <IllustrationTile subject="cheese" variant="prep" shape="outlined" size={104} />
-      }
+      illustration={<IllustrationTile subject="cheese" variant="prep" shape="circle" size={120} />}
     >
       <Button
         variant="ink"
