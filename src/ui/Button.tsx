@@ -57,10 +57,12 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps) {
-  const { colors, targetSize } = useTheme();
+  const { colors, isDark, targetSize } = useTheme();
   const isLink = variant === 'link';
   const isCompact = size === 'compact' || isLink;
   const { content, fill, border } = disabled ? DISABLED_APPEARANCE : APPEARANCES[variant];
+  // In the dark theme, a secondary button has the fill of a card and no shadow to set it apart.
+  const borderName = isDark && fill === 'surface' ? 'fieldBorder' : border;
 
   return (
     <PressableSurface
@@ -74,7 +76,7 @@ export function Button({
         { minHeight: isCompact ? targetSize : targetSize + spacing.sm, minWidth: targetSize },
         !isLink && [
           styles.filled,
-          { backgroundColor: fill && colors[fill], borderColor: border && colors[border] },
+          { backgroundColor: fill && colors[fill], borderColor: borderName && colors[borderName] },
         ],
         disabled && styles.disabled,
         style,

@@ -158,7 +158,11 @@ export function Sheet({
               translationStyle,
             ]}
           >
-            <View aria-hidden={isPromptVisible} style={isScrollable ? styles.shrink : styles.fill}>
+            <View
+              collapsable={false}
+              aria-hidden={isPromptVisible}
+              style={isScrollable ? styles.shrink : styles.fill}
+            >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false}>
                   <SheetHeader

@@ -31,7 +31,7 @@ interface TabBarProps<Key extends string> {
 }
 
 export function TabBar<Key extends string>({ tabs, selectedKey, onSelect }: TabBarProps<Key>) {
-  const { colors, isMotionReduced, textScale } = useTheme();
+  const { colors, isDark, isMotionReduced, textScale } = useTheme();
   const { playSelection } = useHaptics();
   const insets = useSafeAreaInsets();
   const tabWidth = (useWindowDimensions().width - 2 * BAR_PADDING) / tabs.length;
@@ -55,7 +55,12 @@ export function TabBar<Key extends string>({ tabs, selectedKey, onSelect }: TabB
     <View style={{ backgroundColor: colors.background }}>
       <View
         role="tablist"
-        style={[styles.bar, { backgroundColor: colors.tabBar, paddingBottom: insets.bottom }]}
+        style={[
+          styles.bar,
+          { backgroundColor: colors.tabBar, paddingBottom: insets.bottom },
+          // The dark bar has the fill of the cards that scroll behind it.
+          isDark && { boxShadow: `0px -${OUTLINE_WIDTH}px 0px ${colors.outline}` },
+        ]}
       >
         <Animated.View
           style={[
