@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Dimensions } from 'react-native';
 
 import type { SqlConnection } from '@/lib/sqlConnection';
 import { systemClock } from '@/services/clock';
@@ -32,7 +33,15 @@ function countQueries(connection: SqlConnection): SqlConnection {
   };
 }
 
+/** A browser has no font scale. The layout tests set one, and scale the text to match. */
+function reportSimulatedFontScale(): void {
+  Dimensions.addEventListener('change', ({ window: metrics }) => {
+    metrics.fontScale = Reflect.get(window, 'rindbookFontScale') ?? 1;
+  });
+}
+
 export function createBrowserServices(): Services {
+  reportSimulatedFontScale();
   const services = createDevServices(
     {
       ...createFakeDevice(),

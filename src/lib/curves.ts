@@ -7,7 +7,7 @@ import type { Reading } from './model';
 import { convertFromCelsius } from './units';
 import { comparePositions, getEntryLossPct, toWeighing, type WeightStatus } from './weightLoss';
 
-export const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
+const CURVE_KINDS = ['loss', 'temperature', 'humidity', 'ph'] as const;
 export type CurveKind = (typeof CURVE_KINDS)[number];
 
 export const MIN_CURVE_POINT_COUNT = 2;

@@ -1,7 +1,6 @@
 import { type ReactNode, type RefObject, useEffect, useState } from 'react';
 import {
   Keyboard,
-  KeyboardAvoidingView,
   Pressable,
   type ScrollView,
   StyleSheet,
@@ -18,6 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { motion, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
@@ -69,6 +69,8 @@ export function Sheet({
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // The footer pads the bottom inset, which the keyboard covers.
+  const keyboardPadding = Math.max(useKeyboardHeight() - insets.bottom, 0);
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const translateY = useSharedValue(isMotionReduced ? 0 : windowHeight / 2);
   const translationStyle = useAnimatedStyle(() => ({
@@ -130,11 +132,11 @@ export function Sheet({
       style={styles.modal}
     >
       <Animated.View style={[styles.fill, animations.fadeIn, { backgroundColor: colors.scrim }]}>
-        {/* The footer pads the bottom inset, which the keyboard covers. */}
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.viewport, { paddingTop: insets.top + spacing.md }]}
+        <View
+          style={[
+            styles.viewport,
+            { paddingTop: insets.top + spacing.md, paddingBottom: keyboardPadding },
+          ]}
         >
           <Pressable
             testID="sheet-backdrop"
@@ -191,7 +193,7 @@ export function Sheet({
             </View>
             {footerContent ? <Footer>{footerContent}</Footer> : null}
           </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
       </Animated.View>
     </Modal>
   );

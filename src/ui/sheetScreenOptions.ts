@@ -10,8 +10,6 @@ export const sheetScreenOptions: StackNavigationOptions = {
   gestureEnabled: false,
   cardOverlayEnabled: false,
   cardStyle: { backgroundColor: 'transparent' },
-  // The stack would otherwise dismiss the keyboard that the first field has just opened.
-  keyboardHandlingEnabled: false,
   transitionSpec: {
     open: { animation: 'timing', config: { duration: 0 } },
     close: { animation: 'timing', config: { duration: motion.fadeMs } },

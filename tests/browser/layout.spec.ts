@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { SCREEN_STATES } from '../screenStates';
 import { openScreenState, waitForStableLayout } from '../screenStates/screenState';
+import { installFontScale, setFontScale } from '../support/fontScale';
 import {
   listClippedNumberFields,
   listClippedTexts,
@@ -61,7 +62,7 @@ const OTHER_STATES = [
 ];
 
 async function expectIntactLayout(page: Page, fontScale: number, pathPrefix: string) {
-  await page.evaluate((value) => (window.rindbookFontScale = value), fontScale);
+  await setFontScale(page, fontScale);
 
   await page.setViewportSize(TALL_WINDOW);
   await waitForStableLayout(page);
@@ -89,7 +90,7 @@ for (const { name, longNames } of CASES) {
     const state = SCREEN_STATES.find((candidate) => candidate.name === name);
     if (!state) throw new Error(`SCREEN_STATES has no state named ${name}`);
     const url = state.url.replace('scenario=', `longNames=${longNames}&scenario=`);
-    await page.addInitScript(() => (window.rindbookFontScale = 1));
+    await installFontScale(page);
     await openScreenState(page, { ...state, url });
 
     for (const fontScale of [1, 2]) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** A Monday, when the sample data has tasks that are overdue and tasks for later in the day. */
-export const PREVIEW_NOW = new Date('2027-01-11T14:05:00Z');
+const PREVIEW_NOW = new Date('2027-01-11T14:05:00Z');
 
 /** Opens the preview at PREVIEW_NOW. `url` carries the scenario: "/today?scenario=sample". */
 export async function openPreview(page: Page, url: string) {

@@ -61,7 +61,7 @@ export const batches = {
     adjusted: 'adjusted',
     targetWeight: 'Target weight',
     targetAge: 'Target age',
-    inStage: { prep: 'In prep', aging: 'Aging for', ready: 'In ready', finished: 'Finished' },
+    inStage: { prep: 'In prep', aging: 'Aging for', ready: 'In this stage', finished: 'Finished' },
     missingTitle: 'This batch is gone',
     missingMessage: 'It has been deleted, along with its readings and reminders.',
   },
