@@ -24,7 +24,7 @@ export async function insertLargeData(
     const startDayOffset = -READING_SPAN_DAYS - 3 - index;
     const rule = {
       task: TASKS[index % BUILT_IN_TASK_COUNT] ?? 'turn',
-      dayOffset: -1 - (index % 3),
+      dayOffset: -3 + (index % 3),
       hour: 7 + (index % 12),
       repeatDays: 1 + (index % 7),
       completionCount: 1,

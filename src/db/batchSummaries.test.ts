@@ -1,6 +1,6 @@
 import { saveJournalNote } from '@/state/journal/journalWrites';
 
-import { listActiveBatches, searchBatches } from './batchSummaries';
+import { listActiveAndSoonestBatches, searchBatches } from './batchSummaries';
 import { insertLargeData } from '../../dev/seed/largeData';
 import { createBatchFixture, createReadingFixture, loadBatch } from '../../tests/support/fixtures';
 import { createTestApp } from '../../tests/support/testDevice';
@@ -43,10 +43,19 @@ describe('a page of active batches', () => {
     await app.database.runTransaction((db) =>
       insertLargeData(db, { batchCount: 40, readingCount: 10 }, new Date()),
     );
+    testDatabase.runSql(
+      `update reminderRules set nextAt = '2026-12-01' where batchId = 'batch-40'`,
+    );
     testDatabase.statements.length = 0;
-    await app.database.read((db) => listActiveBatches(db, 12));
-    return testDatabase;
+    const batches = await app.database.read((db) => listActiveAndSoonestBatches(db, 12));
+    return { ...testDatabase, batches };
   }
+
+  it('ends with the batch that has the soonest task', async () => {
+    const { batches } = await listPageStatements();
+
+    expect(batches.slice(-2).map(({ id }) => id)).toEqual(['batch-12', 'batch-40']);
+  });
 
   it('takes 2 queries', async () => {
     expect((await listPageStatements()).statements).toHaveLength(2);

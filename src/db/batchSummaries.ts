@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { BatchDetail, BatchSummary } from '@/lib/batchSummary';
@@ -47,12 +47,14 @@ interface SummaryQuery {
   where: SQL | undefined;
   orderBy: SQL[];
   limit: number;
+  /** Selects the id of one more batch to return, whether or not it is within `limit`. */
+  extraId?: SQL;
 }
 
 /** Two queries at any number of batches, neither of which scans readings. */
 export async function queryBatchSummaries(
   db: Db,
-  { where, orderBy, limit }: SummaryQuery,
+  { where, orderBy, limit, extraId }: SummaryQuery,
 ): Promise<BatchSummary[]> {
   // The page is chosen first, so that the subqueries run for its rows only.
   const pageIds = db
@@ -73,7 +75,7 @@ export async function queryBatchSummaries(
     .leftJoin(reminderRules, eq(reminderRules.id, NEXT_RULE_ID))
     .leftJoin(firstReading, eq(firstReading.id, selectWeightReadingId('asc')))
     .leftJoin(latestReading, eq(latestReading.id, selectWeightReadingId('desc')))
-    .where(inArray(batches.id, pageIds))
+    .where(or(inArray(batches.id, pageIds), extraId && eq(batches.id, extraId)))
     .orderBy(...orderBy);
   const adjustments = await listAdjustments(
     db,
@@ -93,6 +95,19 @@ const NEWEST_STARTED_FIRST = [desc(batches.startedAt), desc(batches.createdAt), 
 
 export function listActiveBatches(db: Db, limit: number): Promise<BatchSummary[]> {
   return queryBatchSummaries(db, { where: IS_ACTIVE_BATCH, orderBy: NEWEST_STARTED_FIRST, limit });
+}
+
+const SOONEST_TASK_BATCH_ID = sql`(select "batchId" from "reminderRules" as "rule"
+  where "rule"."active" = 1 order by "rule"."nextAt" limit 1)`;
+
+/** As listActiveBatches, followed by the batch with the soonest task when that is not among them. */
+export function listActiveAndSoonestBatches(db: Db, limit: number): Promise<BatchSummary[]> {
+  return queryBatchSummaries(db, {
+    where: IS_ACTIVE_BATCH,
+    orderBy: NEWEST_STARTED_FIRST,
+    limit,
+    extraId: SOONEST_TASK_BATCH_ID,
+  });
 }
 
 export function listFinishedBatches(db: Db, limit: number): Promise<BatchSummary[]> {
@@ -123,18 +138,6 @@ export function searchBatches(
     orderBy: NEWEST_STARTED_FIRST,
     limit,
   });
-}
-
-/** The batch whose active rule has been due longest at `now`. */
-export async function findMostOverdueBatch(db: Db, now: Date): Promise<BatchSummary | null> {
-  const [summary] = await queryBatchSummaries(db, {
-    where: sql`"batches"."id" = (select "batchId" from "reminderRules" as "rule"
-      where "rule"."active" = 1 and "rule"."nextAt" <= ${now.toISOString()}
-      order by "rule"."nextAt" limit 1)`,
-    orderBy: [],
-    limit: 1,
-  });
-  return summary ?? null;
 }
 
 export async function findBatchDetail(db: Db, batchId: string): Promise<BatchDetail | null> {

@@ -217,7 +217,8 @@ export const reminderRules = sqliteTable(
   },
   (table) => [
     index('reminderRules_batch').on(table.batchId, table.active, table.nextAt),
-    index('reminderRules_next').on(table.active, table.nextAt),
+    // Covers the counts and the ordering of Today.
+    index('reminderRules_next').on(table.active, table.nextAt, table.task, table.id),
     createEnumCheck(table.task, TASKS),
     createRangeCheck(table.repeatDays, REPEAT_RANGE_DAYS),
     check('custom_has_text', sql`("task" = 'custom') = ("customText" is not null)`),

@@ -110,21 +110,27 @@ export function listGroupTasks(
   limit: number,
 ): Promise<TodayTask[]> {
   const { occurrences, isInGroup } = selectOccurrences(db, now);
+  // The page is chosen first, so that the joins and the subquery run for its rows only.
+  const page = db
+    .select()
+    .from(occurrences)
+    .where(isInGroup(group))
+    .orderBy(asc(occurrences.occurrenceAt), asc(occurrences.ruleId))
+    .limit(limit)
+    .as('page');
   return db
     .select({
       rule: reminderRules,
       batch: { name: batches.name, kind: batches.kind, stage: batches.stage },
-      occurrenceAt: occurrences.occurrenceAt,
-      completionId: occurrences.completionId,
-      completedAt: occurrences.completedAt,
+      occurrenceAt: page.occurrenceAt,
+      completionId: page.completionId,
+      completedAt: page.completedAt,
       lastCompletedAt: LAST_COMPLETED_AT,
     })
-    .from(occurrences)
-    .innerJoin(reminderRules, eq(reminderRules.id, occurrences.ruleId))
+    .from(page)
+    .innerJoin(reminderRules, eq(reminderRules.id, page.ruleId))
     .innerJoin(batches, IS_BATCH_OF_RULE)
-    .where(isInGroup(group))
-    .orderBy(asc(occurrences.occurrenceAt), batches.name, reminderRules.id)
-    .limit(limit);
+    .orderBy(asc(page.occurrenceAt), batches.name, reminderRules.id);
 }
 
 export function listPendingOccurrences(db: Db, group: TaskGroupKey, now: Date) {

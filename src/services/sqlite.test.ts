@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { connectSqlite } from './sqlite';
+import { connectSqlite, MAX_PREPARED_STATEMENT_COUNT } from './sqlite';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
@@ -30,13 +30,22 @@ it('binds the parameters and returns the rows as arrays', async () => {
   expect(statement.executeForRawResultAsync).toHaveBeenCalledWith(['coppa', 1800, null]);
 });
 
-it('finalizes the statement only after its last row is read', async () => {
-  getAllAsync.mockImplementation(async () => {
-    await Promise.resolve();
-    expect(statement.finalizeAsync).not.toHaveBeenCalled();
-    return [[1], [2]];
-  });
-  await connection.query('delete from "readings" returning "sequence"');
+it('prepares a repeated statement once', async () => {
+  await connection.query('select ?', [1]);
+  await connection.query('select ?', [2]);
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finalizes one statement when the cache overflows', async () => {
+  for (let index = 0; index <= MAX_PREPARED_STATEMENT_COUNT; index++) {
+    await connection.query(`select ${index}`);
+  }
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+it('finalizes the cached statements at close', async () => {
+  await connection.query('select 1');
+  await connection.close();
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 

@@ -1,6 +1,6 @@
-import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useId, useState } from 'react';
+import { keepPreviousData, type QueryClient, type QueryKey, useQuery } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect, useId, useState } from 'react';
 
 import type { Db } from '@/db/database';
 
@@ -15,6 +15,13 @@ interface LiveQueryOptions {
   isEnabled?: boolean;
 }
 
+function refetchOutdatedQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries(
+    { queryKey: [LIVE_QUERY_KEY], type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}
+
 /**
  * A query that follows every write. On a covered screen it waits until the screen has focus again,
  * so the cost of a write does not grow with the screens that are mounted.
@@ -24,12 +31,17 @@ export function useLiveQuery<Data>(
   read: (db: Db) => Promise<Data>,
   { keepsPreviousData = false, isEnabled = true }: LiveQueryOptions = {},
 ) {
-  const { database } = useApp();
-  const isFocused = useIsFocused();
+  const { database, queryClient } = useApp();
+  // Read on demand: useIsFocused would render the whole screen again at each navigation.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('focus', () => refetchOutdatedQueries(queryClient)),
+    [navigation, queryClient],
+  );
   return useQuery<Data>({
     queryKey: [LIVE_QUERY_KEY, ...key],
     queryFn: () => database.read(read),
-    enabled: (query) => isEnabled && (isFocused || query.state.data === undefined),
+    enabled: (query) => isEnabled && (navigation.isFocused() || query.state.data === undefined),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     // A key that holds a time, a limit or a search text is not used again.
     gcTime: keepsPreviousData ? 0 : undefined,
@@ -57,14 +69,15 @@ export function usePagedQuery<Row>(
     keepsPreviousData: true,
     isEnabled,
   });
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const hasMore = (query.data?.length ?? 0) >= limit;
   return {
     query,
+    limit,
     hasMore,
     loadMore: () => {
       // A covered list can have no height, and then always reports that its end is reached.
-      if (hasMore && isFocused) setLimit(limit * 2);
+      if (hasMore && navigation.isFocused()) setLimit(limit * 2);
     },
   };
 }

@@ -16,6 +16,8 @@ export function RootStack() {
     animation: isMotionReduced ? 'fade' : undefined,
     // The fade preset would otherwise replace the edge swipe with a downward drag.
     gestureDirection: 'horizontal',
+    // The list below keeps its layout, so going back does not measure its rows again.
+    detachPreviousScreen: false,
     cardStyle: { flex: 1, backgroundColor: colors.background },
   };
   return (

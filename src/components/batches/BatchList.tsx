@@ -2,12 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  useActiveBatches,
-  useBatchCounts,
-  useFinishedBatches,
-  useMostOverdueBatch,
-} from '@/state/batches/batchQueries';
+import { useBatchCounts, useFinishedBatches, useBatchList } from '@/state/batches/batchQueries';
 import { useNow } from '@/state/minute';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
@@ -44,13 +39,10 @@ function NoActiveBatches({ isFirstUse, onStart }: { isFirstUse: boolean; onStart
 
 export function BatchList({ onStartBatch }: { onStartBatch: () => void }) {
   const [isFinishedExpanded, setIsFinishedExpanded] = useState(false);
-  const active = useActiveBatches();
+  const active = useBatchList(useNow());
   const finished = useFinishedBatches(isFinishedExpanded);
-  const featuredQuery = useMostOverdueBatch(useNow());
   const countsQuery = useBatchCounts();
-  const unfinishedQuery = [active.query, featuredQuery, countsQuery].find(
-    (query) => !query.isSuccess,
-  );
+  const unfinishedQuery = [active.query, countsQuery].find((query) => !query.isSuccess);
 
   if (unfinishedQuery) {
     return (
@@ -61,7 +53,7 @@ export function BatchList({ onStartBatch }: { onStartBatch: () => void }) {
   }
 
   const activeBatches = active.query.data ?? [];
-  const featuredBatch = featuredQuery.data;
+  const { featuredBatch, otherBatches } = active;
   const finishedCount = countsQuery.data?.finished ?? 0;
   const rows: Row[] = [
     createSingleRow('reminderBanner', <PermissionBanner />, 0),
@@ -76,7 +68,7 @@ export function BatchList({ onStartBatch }: { onStartBatch: () => void }) {
     const card = <FeaturedBatchCard batch={featuredBatch} rule={featuredBatch.nextRule} />;
     rows.push(createSingleRow('featured', card));
   }
-  rows.push(...activeBatches.filter(({ id }) => id !== featuredBatch?.id).map(createBatchRow));
+  rows.push(...otherBatches.map(createBatchRow));
 
   if (finishedCount > 0 && !active.hasMore) {
     const toggle = (

@@ -120,7 +120,7 @@ CREATE TABLE `reminderRules` (
 );
 --> statement-breakpoint
 CREATE INDEX `reminderRules_batch` ON `reminderRules` (`batchId`,`active`,`nextAt`);--> statement-breakpoint
-CREATE INDEX `reminderRules_next` ON `reminderRules` (`active`,`nextAt`);--> statement-breakpoint
+CREATE INDEX `reminderRules_next` ON `reminderRules` (`active`,`nextAt`,`task`,`id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`tempUnit` text NOT NULL,

@@ -2,12 +2,13 @@ import { countBatches } from '@/db/batches';
 import {
   type BatchSearch,
   findBatchDetail,
-  findMostOverdueBatch,
+  listActiveAndSoonestBatches,
   listActiveBatches,
   listFinishedBatches,
   searchBatches,
 } from '@/db/batchSummaries';
 import type { Db } from '@/db/database';
+import { findMostOverdueBatch } from '@/lib/batchSummary';
 
 import { useLiveQuery, usePagedQuery, useSnapshotQuery } from '../queries';
 import { countResumableRules } from '../reminders/batchReminders';
@@ -52,10 +53,13 @@ export function useBatchCounts() {
   return useLiveQuery(['batchCounts'], countBatches);
 }
 
-export function useMostOverdueBatch(now: Date) {
-  return useLiveQuery(['mostOverdueBatch', now], (db) => findMostOverdueBatch(db, now), {
-    keepsPreviousData: true,
-  });
+/** The active batches, and apart from them the one whose task has been due longest at `now`. */
+export function useBatchList(now: Date) {
+  const page = usePagedQuery(['activeAndSoonestBatches'], listActiveAndSoonestBatches);
+  const batches = page.query.data ?? [];
+  const featuredBatch = findMostOverdueBatch(batches, now);
+  const otherBatches = batches.slice(0, page.limit).filter((batch) => batch !== featuredBatch);
+  return { ...page, featuredBatch, otherBatches };
 }
 
 export function useActiveBatches() {
