@@ -110,12 +110,15 @@ export function listGroupTasks(
   limit: number,
 ): Promise<TodayTask[]> {
   const { occurrences, isInGroup } = selectOccurrences(db, now);
-  // The page is chosen first, so that the joins and the subquery run for its rows only.
+  const { ruleId, occurrenceAt, completionId, completedAt } = occurrences;
+  // The page is chosen first, so that LAST_COMPLETED_AT runs for its rows only.
   const page = db
-    .select()
+    .select({ ruleId, occurrenceAt, completionId, completedAt })
     .from(occurrences)
+    .innerJoin(reminderRules, eq(reminderRules.id, ruleId))
+    .innerJoin(batches, IS_BATCH_OF_RULE)
     .where(isInGroup(group))
-    .orderBy(asc(occurrences.occurrenceAt), asc(occurrences.ruleId))
+    .orderBy(asc(occurrenceAt), batches.name, reminderRules.id)
     .limit(limit)
     .as('page');
   return db
